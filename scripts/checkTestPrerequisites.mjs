@@ -1,0 +1,5 @@
+import { checkChromium, checkGo, checkPostgres } from './support/prerequisites.mjs';
+
+checkGo();
+checkChromium();
+await checkPostgres();
