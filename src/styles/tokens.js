@@ -41,6 +41,8 @@ export const sizes = {
   screenMargin: 20,
   touchTarget: 48,
   buttonHeight: 56,
+  dialogMaxWidth: 400,
   formMaxWidth: 480,
+  contentMaxWidth: 680,
   wideLayoutMinWidth: 720,
 };

@@ -1,0 +1,45 @@
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { sizes } from '../styles/tokens';
+import AppText from './AppText';
+
+const CONTAINER_STYLE = {
+  alignSelf: 'center',
+  width: '90%',
+  maxWidth: sizes.dialogMaxWidth,
+  maxHeight: '92%',
+  boxShadow: 'none',
+};
+
+/** `actions` are buttons, which share a line when they fit and otherwise stack, last on top. */
+export default function AppDialog({ isVisible, title, message, actions, onDismiss, children }) {
+  // Unmounting skips Paper's fade-out, during which the dialog would show its next props.
+  if (!isVisible) return null;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Close dialog"
+        contentContainerStyle={CONTAINER_STYLE}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          className="shrink gap-5 rounded-panel border border-border bg-surfaceRaised p-6"
+        >
+          <ScrollView contentContainerClassName="gap-2">
+            <AppText role="heading" variant="figure">
+              {title}
+            </AppText>
+            {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View className="flex-row flex-wrap-reverse gap-3">{actions}</View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
