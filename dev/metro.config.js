@@ -12,4 +12,5 @@ module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
   configPath: path.join(repositoryRoot, 'tailwind.config.js'),
   inlineRem: 16,
+  disableTypeScriptGeneration: true,
 });
