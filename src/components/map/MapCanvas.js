@@ -39,6 +39,7 @@ export default function MapCanvas({ label, trip, lines, boundsPoints, vehicle })
   return (
     <>
       <View role="group" aria-label={label} className="absolute inset-0">
+        {/* eslint-disable-next-line react-hooks/static-components -- The entry point passes one constant component. */}
         <MapView
           lines={lines.filter((line) => line.points.length > 1)}
           markers={markers}
