@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { sizes } from '../styles/tokens';
 import AppText from './AppText';
+import PillButton from './PillButton';
 
 const CONTAINER_STYLE = {
   alignSelf: 'center',
@@ -11,7 +12,10 @@ const CONTAINER_STYLE = {
   boxShadow: 'none',
 };
 
-/** `actions` are buttons, which share a line when they fit and otherwise stack, last on top. */
+/**
+ * `actions` are buttons, which share a line when they fit and otherwise stack, last on top. The
+ * default is a Cancel button.
+ */
 export default function AppDialog({ isVisible, title, message, actions, onDismiss, children }) {
   // Unmounting skips Paper's fade-out, during which the dialog would show its next props.
   if (!isVisible) return null;
@@ -37,7 +41,17 @@ export default function AppDialog({ isVisible, title, message, actions, onDismis
             {Boolean(message) && <AppText color="textSecondary">{message}</AppText>}
             {children}
           </ScrollView>
-          <View className="flex-row flex-wrap-reverse gap-3">{actions}</View>
+          <View className="flex-row flex-wrap-reverse gap-3">
+            {actions ?? (
+              <PillButton
+                label="Cancel"
+                variant="secondary"
+                isCompact
+                className="grow"
+                onPress={onDismiss}
+              />
+            )}
+          </View>
         </View>
       </Modal>
     </Portal>

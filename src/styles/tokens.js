@@ -41,6 +41,7 @@ export const sizes = {
   screenMargin: 20,
   touchTarget: 48,
   buttonHeight: 56,
+  tabBarHeight: 62,
   dialogMaxWidth: 400,
   formMaxWidth: 480,
   contentMaxWidth: 680,

@@ -1,4 +1,5 @@
 import { toast } from '@backpackapp-io/react-native-toast';
+import ToastCard from '../components/shell/ToastCard';
 import { getErrorMessage } from './getErrorMessage';
 
 const DEFAULT_DURATION_MS = 5000;
@@ -10,17 +11,16 @@ const DEFAULT_DURATION_MS = 5000;
 export function showToast({
   title,
   body,
-  tone = 'info',
-  icon,
-  onPress,
   id = `${title}\n${body}`,
   durationMs = DEFAULT_DURATION_MS,
+  ...cardProps
 }) {
   toast(title, {
     id,
     duration: durationMs,
-    accessabilityMessage: [title, body].filter(Boolean).join('. '),
-    meta: { body, tone, icon, onPress },
+    customToast: () => (
+      <ToastCard title={title} body={body} onDismiss={() => removeToast(id)} {...cardProps} />
+    ),
   });
 }
 

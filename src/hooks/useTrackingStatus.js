@@ -1,0 +1,11 @@
+import useServiceStore from './useServiceStore';
+
+function getTrackingStatus({ locationIssue, isBatteryOptimized, notificationPermission }) {
+  if (locationIssue) return 'blocked';
+  return isBatteryOptimized || notificationPermission !== 'granted' ? 'degraded' : 'ready';
+}
+
+/** Returns 'blocked' when no trip can start, 'degraded' when a setting is unwise, or else 'ready'. */
+export default function useTrackingStatus() {
+  return useServiceStore('readiness', getTrackingStatus);
+}

@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+
+/** Keeps the splash screen up until the stored session and the icon font have loaded. */
+export default function SplashGate({ children }) {
+  const { device } = useServices();
+  const { status } = useSession();
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
+  const isReady = status !== 'loading' && (isFontLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    if (isReady) device.splashScreen.hide();
+  }, [device, isReady]);
+
+  return isReady ? children : null;
+}

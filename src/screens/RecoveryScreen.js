@@ -1,0 +1,20 @@
+import EmptyState from '../components/EmptyState';
+import FormFrame from '../components/FormFrame';
+import PillButton from '../components/PillButton';
+import { useActiveTripId } from '../hooks/useTrips';
+
+/** Replaces the app after a render error. The services run outside React, so tracking continues. */
+export default function RecoveryScreen({ resetErrorBoundary }) {
+  const hasActiveTrip = Boolean(useActiveTripId());
+  const reassurance = hasActiveTrip ? 'Your trip is still being tracked.' : 'Your trips are safe.';
+
+  return (
+    <FormFrame footer={<PillButton label="Reload" onPress={resetErrorBoundary} />}>
+      <EmptyState
+        icon="construct-outline"
+        title="Something went wrong"
+        body={`${reassurance} Reload to carry on.`}
+      />
+    </FormFrame>
+  );
+}
