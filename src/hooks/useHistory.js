@@ -13,7 +13,7 @@ import { useCachedTrip, useCachedTrips } from './useTrips';
 const HISTORY_KEY = 'history';
 
 // Offline, these queries fail at once and show Retry. By default they would pause and look busy.
-const QUERY_OPTIONS = { networkMode: 'always', refetchOnReconnect: true, retry: false };
+const QUERY_OPTIONS = { networkMode: 'always', refetchOnReconnect: true };
 
 /** The trips that ended in `range`, with their totals, including those only the phone knows. */
 export function useHistory(range) {

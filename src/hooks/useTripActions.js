@@ -42,7 +42,7 @@ export function useStartTrip(tripId) {
   const [startTrip, isStarting] = useAsyncAction(async () => {
     await trips.start(tripId);
     device.haptics.success();
-    navigation.popTo('ActiveTrip');
+    if (navigation.isFocused()) navigation.popTo('ActiveTrip');
   }, handleError);
 
   const resumeAfterDisclosure = useEffectEvent(() => {

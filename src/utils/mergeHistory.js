@@ -39,7 +39,7 @@ export function mergeHistory(pages, cachedTrips, range) {
     const endTime = getEndTime(trip);
     const serverTrip = tripsById.get(trip.id);
     const isInRange = endTime >= range.from && endTime < range.to;
-    const isOnLaterPage = trip.syncState === 'synced' && endTime <= loadedFrom;
+    const isOnLaterPage = !trip.isCompletionPending && endTime <= loadedFrom;
     const isOutdated = serverTrip && serverTrip.version > trip.version;
     if (!isInRange || isOnLaterPage || isOutdated) continue;
 

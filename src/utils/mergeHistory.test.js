@@ -10,11 +10,11 @@ const createTrip = (id, completedAt, fields) => ({
   distanceM: 1000,
   durationS: 60,
   version: 4,
-  syncState: 'synced',
+  isCompletionPending: false,
   ...fields,
 });
 const serverTrip = createTrip('server', '2027-01-12T09:00');
-const unsyncedTrip = createTrip('unsynced', '2027-01-12T10:00', { syncState: 'waiting' });
+const unsyncedTrip = createTrip('unsynced', '2027-01-12T10:00', { isCompletionPending: true });
 const totals = { tripCount: 1, distanceM: 1000, durationS: 60 };
 const page = {
   trips: [serverTrip],
@@ -36,7 +36,7 @@ test('an unsynced completion is added to the totals and to its day', () => {
 });
 
 test('a completion stays listed once it has synced, before the pages are reloaded', () => {
-  const syncedTrip = { ...unsyncedTrip, syncState: 'synced' };
+  const syncedTrip = { ...unsyncedTrip, isCompletionPending: false };
   expect(mergeHistory([page], [syncedTrip], range).trips).toContain(syncedTrip);
 });
 

@@ -1,25 +1,19 @@
 import usePlannedLine from '../../hooks/usePlannedLine';
 import useServiceStore from '../../hooks/useServiceStore';
-import { splitGrowingPath } from '../../utils/simplifyPath';
 import MapCanvas from './MapCanvas';
 
 export default function LiveTripMap({ trip }) {
   const { plannedLine, boundsPoints } = usePlannedLine(trip, 'secondary');
   const position = useServiceStore('tracking', (state) => state.position);
+  // The tracker bounds the length of `path`. Its last point can be older than `position`.
   const path = useServiceStore('tracking', (state) => state.path);
-  const { head, tail } = splitGrowingPath(path);
+  const points = position ? [...path, position] : path;
 
-  const lines = [
-    plannedLine,
-    { id: 'driven-head', kind: 'primary', points: head },
-    // The position can be newer than the last kept point.
-    { id: 'driven-tail', kind: 'primary', points: position ? [...tail, position] : tail },
-  ];
   return (
     <MapCanvas
       label="Map of your position and route"
       trip={trip}
-      lines={lines}
+      lines={[plannedLine, { id: 'driven', kind: 'primary', points }]}
       boundsPoints={boundsPoints}
       vehicle={position}
     />

@@ -1,0 +1,179 @@
+import { sampleStops, sampleTrips } from '../../dev/simulation/sampleTrips';
+import { expect, test } from '../fixtures';
+import { capturePhoneScreen } from '../support/captureScreen';
+import { holdRequests } from '../support/holdRequests';
+import { captureState, dismissToasts, startTrip } from './accountSteps';
+
+const MINUTE_MS = 60_000;
+const TRIP_SYNC_URL = /\/trips(\?|$)/;
+
+const longTextTrip = {
+  pickup: {
+    ...sampleStops.hotel,
+    label: 'The Grand Metropolitan Waterfront Hotel and Conference Centre',
+    address: 'East Tower loading bay, 1250 North Embarcadero Promenade, San Francisco, CA 94111',
+  },
+  dropoff: {
+    ...sampleStops.airport,
+    label: null,
+    address:
+      'International Arrivals Hall, Ground Transportation Level, Courtyard G, 780 South Airport Boulevard',
+  },
+  passengerCount: 48,
+  reference: 'BK-2027-004471',
+  notes: 'Two wheelchair users and a guide dog. Call the concierge five minutes before you arrive.',
+};
+
+const getTimeFromNow = (minutes) => new Date(Date.now() + minutes * MINUTE_MS).toISOString();
+
+async function openTrip(phone, text) {
+  await phone.openTab('Trips');
+  await phone.page.getByTestId('trip-list').getByText(text).first().click();
+}
+
+async function completeTrip(phone) {
+  await phone.getButton('Complete trip').click();
+  await phone.getButton('Complete').click();
+}
+
+test('the lists while loading, failed, empty, full and offline', async ({ phone, dispatch }) => {
+  const { page } = phone;
+  const failRequests = await holdRequests(page, TRIP_SYNC_URL);
+  await phone.signIn();
+
+  await expect(page.getByRole('progressbar', { name: 'Loading trips' })).toBeVisible();
+  await capturePhoneScreen(page, 'dashboard-loading');
+
+  failRequests();
+  await captureState(phone, 'dashboard-error', 'Couldn’t load your trips');
+  await phone.openTab('Trips');
+  await capturePhoneScreen(page, 'trips-error');
+
+  await page.unroute(TRIP_SYNC_URL);
+  await phone.callControl('setForeground', false);
+  await phone.callControl('setForeground', true);
+  await captureState(phone, 'trips-empty', 'No trips assigned');
+
+  await phone.openTab('Home');
+  await phone.callControl('setLocationPermission', 'denied');
+  await captureState(phone, 'dashboard-no-permission', 'Location is needed');
+
+  await dispatch.createTrip({ ...sampleTrips.medium, scheduledAt: getTimeFromNow(53) });
+  await dispatch.createTrip({ ...longTextTrip, scheduledAt: getTimeFromNow(26 * 60) });
+  await expect(phone.getText('Northgate Campus').first()).toBeVisible();
+  await dispatch.createTrip({ ...sampleTrips.short, scheduledAt: getTimeFromNow(198) });
+  await phone.openTab('Trips');
+  await expect(page.getByTestId('trip-list').getByTestId('trip-card')).toHaveCount(3);
+  await dismissToasts(phone);
+  await capturePhoneScreen(page, 'trips');
+
+  await phone.callControl('setNetworkConnected', false);
+  await phone.getButton('Accept').click();
+  await captureState(phone, 'trips-offline', 'Waiting to sync');
+});
+
+test('a trip from assignment to completion', async ({ phone, dispatch }) => {
+  const { page } = phone;
+  const trip = await dispatch.createTrip({ ...sampleTrips.long, scheduledAt: getTimeFromNow(8) });
+  await dispatch.createTrip({ ...sampleTrips.medium, scheduledAt: getTimeFromNow(53) });
+  await phone.signIn();
+  await captureState(phone, 'dashboard', 'Next up');
+
+  await openTrip(phone, 'Airport Terminal 2');
+  await captureState(phone, 'trip-detail-assigned', 'Planned route');
+  await phone.getButton('Accept').click();
+  await captureState(phone, 'trip-detail-accepted', 'Start trip');
+
+  await phone.getButton('Start trip').click();
+  await expect(phone.getText('Waiting for GPS')).toBeVisible();
+  await phone.driveRoute(trip, { toFraction: 0.6 });
+  await captureState(phone, 'active-trip', 'You’re on');
+
+  await phone.getButton('Show whole route').click();
+  await capturePhoneScreen(page, 'active-trip-overview');
+
+  await phone.getButton('Complete trip').click();
+  await captureState(phone, 'active-trip-confirmation', 'Complete this trip?');
+  await phone.getButton('Keep driving').click();
+
+  await phone.getButton('Back').click();
+  await openTrip(phone, 'Northgate Campus');
+  await phone.getButton('Accept').click();
+  await captureState(phone, 'trip-detail-start-disabled', 'Finish your current trip first');
+
+  await phone.getButton('Back').click();
+  await phone.openTab('Home');
+  await captureState(phone, 'dashboard-active-trip', 'to go');
+
+  await phone.getButton('Open map').click();
+  await phone.driveRoute(trip, { fromFraction: 0.6 });
+  await phone.callControl('setNetworkConnected', false);
+  await completeTrip(phone);
+  await captureState(phone, 'finished-trip-waiting', 'Saved on this phone');
+
+  await phone.callControl('setNetworkConnected', true);
+  await expect(phone.getText('Saved on this phone')).toHaveCount(0);
+  await capturePhoneScreen(page, 'finished-trip');
+});
+
+test('a trip that is blocked, loses its signal, is cancelled or is taken away', async ({
+  phone,
+  dispatch,
+}) => {
+  const { page } = phone;
+  const trip = await dispatch.createTrip(longTextTrip);
+  const otherTrip = await dispatch.createTrip(sampleTrips.medium);
+  await page.route('**/geocode/reverse?*', (route) => route.abort());
+  await phone.signIn({ locationPermission: 'denied' });
+
+  await openTrip(phone, 'The Grand Metropolitan');
+  await captureState(phone, 'trip-detail-long-text', 'Planned route');
+  await phone.getButton('Accept').click();
+  await phone.getButton('Start trip').click();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await capturePhoneScreen(page, 'trip-detail-no-permission');
+
+  await phone.callControl('setLocationPermission', 'always');
+  await phone.getButton('Start trip').click();
+  await captureState(phone, 'active-trip-no-position', 'Waiting for GPS');
+
+  await phone.driveRoute(trip, { toFraction: 0.3 });
+  await phone.callControl('setNetworkConnected', false);
+  await page.clock.setFixedTime(Date.now() + MINUTE_MS);
+  await captureState(phone, 'active-trip-no-signal', 'No GPS signal');
+
+  await page.clock.setSystemTime(Date.now() + MINUTE_MS);
+  await phone.callControl('setNetworkConnected', true);
+  await expect(page.getByRole('img', { name: 'Connected' })).toBeVisible();
+  await dispatch.cancelTrip(trip.id, 'The flight was diverted to Oakland.');
+  await captureState(phone, 'finished-trip-cancelled', 'Reason from dispatch');
+
+  await dismissToasts(phone);
+  await phone.getButton('Back').click();
+  await openTrip(phone, 'Northgate Campus');
+  await dispatch.post(`/dispatch/trips/${otherTrip.id}/assign`, { driverId: null });
+  await captureState(phone, 'trip-detail-removed', 'no longer yours');
+});
+
+test('a completion that the server keeps refusing', async ({ phone, dispatch }) => {
+  const { page } = phone;
+  const trip = await dispatch.createTrip(sampleTrips.medium);
+  await page.route('**/trips/*/complete', (route) => route.abort());
+  await phone.signIn();
+  await startTrip(phone, trip);
+  await phone.driveRoute(trip);
+  await completeTrip(phone);
+
+  // Each return to the foreground is one more attempt.
+  await expect(async () => {
+    await phone.callControl('setForeground', false);
+    await phone.callControl('setForeground', true);
+    await expect(phone.getButton('Retry now')).toBeVisible({ timeout: 50 });
+  }).toPass({ intervals: [0] });
+  await capturePhoneScreen(page, 'finished-trip-stalled');
+
+  await dismissToasts(phone);
+  await phone.getButton('Done').click();
+  await phone.openTab('Home');
+  await capturePhoneScreen(page, 'dashboard-stalled');
+});
