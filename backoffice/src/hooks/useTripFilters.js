@@ -1,0 +1,28 @@
+import { useSearchParams } from 'react-router';
+
+import { getTripListParams, parseTripFilters } from '../utils/tripFilters';
+import { useNow } from './useNow';
+import { useConfig } from './useSession';
+
+/** The trip list's filters. They are kept in the URL, so Back and bookmarks restore them. */
+export function useTripFilters() {
+  const { timeZone } = useConfig();
+  const now = useNow(60_000);
+  const [searchParams, setSearchParams] = useSearchParams();
+  const filters = parseTripFilters(searchParams);
+
+  function changeFilters(changes) {
+    const entries = Object.entries({ ...Object.fromEntries(searchParams), ...changes });
+    setSearchParams(
+      entries.filter(([, value]) => value),
+      { replace: true },
+    );
+  }
+
+  return {
+    filters,
+    params: getTripListParams(filters, timeZone, now),
+    changeFilters,
+    showAllTrips: () => setSearchParams({ period: 'all' }, { replace: true }),
+  };
+}
