@@ -3,7 +3,7 @@ import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 const GENERATED_PATHS = [
-  'server/internal/api/api.gen.go',
+  'server/api/api.gen.go',
   'src/services/apiTypes.d.ts',
   'src/services/apiConstraints.json',
 ];

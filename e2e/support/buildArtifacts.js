@@ -5,7 +5,18 @@ import { backOfficeDirectory, previewDirectory, repositoryRoot, serverBinaryPath
 const buildCommands = {
   server: ['go', '-C', 'server', 'build', '-o', serverBinaryPath, './dev'],
   // A development bundle keeps React's warnings, which fail a test.
-  preview: ['npx', 'expo', 'export', '--dev', '-p', 'web', '--output-dir', previewDirectory, 'dev'],
+  preview: [
+    'npx',
+    'expo',
+    'export',
+    '--dev',
+    '--no-minify',
+    '-p',
+    'web',
+    '--output-dir',
+    previewDirectory,
+    'dev',
+  ],
   backoffice: [
     'npx',
     'vite',
