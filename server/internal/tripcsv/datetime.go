@@ -26,6 +26,7 @@ var (
 	timeLayouts = []string{"15:04", "15:04:05", "3:04PM", "3:04:05PM", "3PM"}
 
 	dateSeparatorPattern = regexp.MustCompile(`[-/.,\s\p{Zs}]+`)
+	dateSerialPattern    = regexp.MustCompile(`^\d{5}$`)
 	// A spreadsheet appends midnight to a date in a cell that is formatted as date and time.
 	midnightSuffixPattern = regexp.MustCompile(`[ T]0?0:00(:00)?$`)
 	meridiemNormalizer    = strings.NewReplacer("A.M.", "AM", "P.M.", "PM")
@@ -43,6 +44,8 @@ func parseDate(text string) (date time.Time, message string) {
 	}
 
 	switch {
+	case dateSerialPattern.MatchString(text):
+		return time.Time{}, "The spreadsheet has saved this date as a number. Format the column as year-month-day, and save again."
 	case len(readings) == 0:
 		return time.Time{}, "This is not a date. Write it as year-month-day with a four-digit year, such as 2027-04-23."
 	case len(readings) > 1:

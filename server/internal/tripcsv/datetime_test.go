@@ -32,9 +32,13 @@ func TestParseRejectsAmbiguousDate(t *testing.T) {
 }
 
 func TestParseRejectsInvalidDate(t *testing.T) {
-	for _, date := range []string{"2027-02-30", "23/04/27", "46500", "23 April", "2027-04-23 09:00", "1927-04-23"} {
+	for _, date := range []string{"2027-02-30", "23/04/27", "23 April", "2027-04-23 09:00", "1927-04-23"} {
 		assertCellError(t, cells{"date": date}, "date", "year")
 	}
+}
+
+func TestParseRejectsDateSerialNumber(t *testing.T) {
+	assertCellError(t, cells{"date": "46500"}, "date", "saved this date as a number")
 }
 
 func TestParseReadsTimesOfDay(t *testing.T) {

@@ -27,7 +27,7 @@ var (
 	decimalPattern     = regexp.MustCompile(`^[-+]?\d*\.?\d+$`)
 	decimalNormalizer  = strings.NewReplacer(",", ".", "−", "-", "°", "")
 	// A spreadsheet saves a long number as 1.41556E+10, and the other digits are lost.
-	scientificPattern = regexp.MustCompile(`^\d([.,]\d+)?[Ee]\+\d+$`)
+	scientificPattern = regexp.MustCompile(`^-?\d([.,]\d+)?[Ee]\+\d+$`)
 )
 
 // parsedRow is a valid row.
@@ -127,6 +127,13 @@ func (p *rowParser) parseStop(column string) trip.Stop {
 }
 
 func (p *rowParser) parseCoordinate(column string, maxDegrees float64) float64 {
+	if p.getCell(column) == "" {
+		p.addError(column, CodeInvalidValue, "Fill in both coordinates of this stop, or neither.")
+		return 0
+	}
+	if !p.checkDigitsIntact(column) {
+		return 0
+	}
 	text := decimalNormalizer.Replace(p.getCell(column))
 	degrees, err := strconv.ParseFloat(text, 64)
 	// The pattern excludes the other forms that ParseFloat reads, such as NaN and exponents.
@@ -166,7 +173,7 @@ func (p *rowParser) parseText(column string, maxLength int) string {
 func (p *rowParser) checkDigitsIntact(column string) bool {
 	if scientificPattern.MatchString(p.getCell(column)) {
 		p.addError(column, CodeInvalidValue,
-			"The spreadsheet has rounded this number. Format the column as Text, and enter the number again.")
+			"This number is in scientific notation, in which a spreadsheet drops digits. Format the column as Text, and enter the number again.")
 		return false
 	}
 	return true

@@ -136,9 +136,17 @@ func TestParseReadsAddressWithCoordinates(t *testing.T) {
 }
 
 func TestParseRejectsInvalidCoordinate(t *testing.T) {
-	for _, lat := range []string{"", "90.1", "NaN", "1e1", "37.780.000", "37 N"} {
+	for _, lat := range []string{"90.1", "NaN", "1e1", "37.780.000", "37 N"} {
 		assertCellError(t, cells{"pickup_lat": lat, "pickup_lng": "0"}, "pickup_lat", "from -90 to 90")
 	}
+}
+
+func TestParseRequiresBothCoordinates(t *testing.T) {
+	assertCellError(t, cells{"pickup_lat": "37.7"}, "pickup_lng", "both coordinates")
+}
+
+func TestParseRejectsCoordinateThatSpreadsheetRounded(t *testing.T) {
+	assertCellError(t, cells{"pickup_lat": "37.7", "pickup_lng": "-1.22E+02"}, "pickup_lng", "scientific notation")
 }
 
 func TestParseReadsFormattedPassengerCount(t *testing.T) {

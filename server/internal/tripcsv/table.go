@@ -15,9 +15,9 @@ import (
 const maxHeaderRow = 50
 
 var (
-	delimiters            = []rune{',', ';', '\t', '|'}
-	lineBreakNormalizer   = strings.NewReplacer("\r\n", "\n", "\r", "\n")
-	invisibleTextStripper = strings.NewReplacer("\ufeff", "", "\u200b", "")
+	delimiters = []rune{',', ';', '\t', '|'}
+	// textNormalizer handles line endings, no-break spaces, byte order marks and zero-width spaces.
+	textNormalizer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00a0", " ", "\ufeff", "", "\u200b", "")
 )
 
 // tableRow is a row below the header.
@@ -34,9 +34,9 @@ func readTable(content []byte) ([]tableRow, error) {
 	// UTF-16 without a byte order mark is valid UTF-8, with a NUL after each ASCII character.
 	if !utf8.Valid(content) || bytes.IndexByte(content, 0) >= 0 {
 		return nil, newFileError(0, "",
-			"This file is not UTF-8 text. In your spreadsheet, choose Save As and the format “CSV UTF-8”.")
+			"This file is not plain UTF-8 text. In your spreadsheet, choose Save As and the format “CSV UTF-8”.")
 	}
-	text := lineBreakNormalizer.Replace(invisibleTextStripper.Replace(string(content)))
+	text := textNormalizer.Replace(string(content))
 
 	reader, headerRecord, err := findHeader(text)
 	if err != nil {

@@ -23,6 +23,7 @@ var equivalentFiles = map[string]string{
 	"semicolons":             strings.ReplaceAll(cleanFile, ",", ";"),
 	"tabs":                   strings.ReplaceAll(cleanFile, ",", "\t"),
 	"separator line":         "sep=;\n" + strings.ReplaceAll(cleanFile, ",", ";"),
+	"no-break spaces":        strings.ReplaceAll(cleanFile, " ", "\u00a0"),
 	"spaces around cells":    strings.ReplaceAll(cleanFile, ",", " , "),
 	"header case and spaces": " Date,TIME,Pick up,Drop-off,Passengers ,Notes\n" + cleanRow,
 	"title":                  "Week 17; \"Airport\" runs,,,\n\n" + cleanFile,
