@@ -23,13 +23,13 @@ export function changePhoneClock(app, changeMs) {
 /** Returns the fixes of the next `durationS` seconds of driving north, one a second. */
 export function createFixes(app, { durationS, speedMps = 10 }) {
   return Array.from({ length: durationS }, () => {
-    advanceClock(1000);
+    jest.advanceTimersByTime(1000);
     app.northM += speedMps;
     return buildFix({ northM: app.northM, speedMps });
   });
 }
 
-/** Drives north with a location callback every `callbackIntervalS`. No timer fires meanwhile. */
+/** Drives north with a location callback every `callbackIntervalS`. */
 export async function drive(app, { durationS, speedMps, callbackIntervalS = 5 }) {
   for (let elapsedS = 0; elapsedS < durationS; elapsedS += callbackIntervalS) {
     await app.controls.emitFixes(createFixes(app, { durationS: callbackIntervalS, speedMps }));
@@ -50,4 +50,10 @@ export async function setForeground(app, isForeground) {
 export async function completeTrip(app, tripId) {
   await app.services.trips.complete(tripId);
   await waitUntilIdle();
+}
+
+/** Returns the seconds between consecutive requests of `operationId`. */
+export function getRequestGapsS(app, operationId) {
+  const times = app.server.getRequests(operationId).map((request) => request.time);
+  return times.slice(1).map((time, index) => (time - times[index]) / 1000);
 }

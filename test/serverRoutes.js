@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import polyline from '@mapbox/polyline';
 
-import { hasEnded, isTransitionApplied } from '../src/sync/deriveTrip';
+import { isTransitionApplied } from '../src/sync/deriveTrip';
 import { getPathDistanceM, sortUniquePoints } from '../src/tracking/distance';
+import { hasEnded } from '../src/utils/tripSelectors';
 import { buildDriver } from './builders';
 
 export const SIGN_IN_CODE = '123456';

@@ -96,3 +96,10 @@ export async function startApp({
   if (status === 'locked') await app.restart();
   return app;
 }
+
+/** Starts the app with one trip in progress, which is `app.trips[0]`. */
+export async function startAppOnTrip(options) {
+  const app = await startApp({ trips: [{}], ...options });
+  await app.startTrip(app.trips[0].id);
+  return { app, tripId: app.trips[0].id };
+}

@@ -130,7 +130,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
     if (status !== 'pinSetup' && status !== 'unlocked') {
       throw new PreconditionError('locked', `Cannot set a PIN while the status is ${status}`);
     }
-    await record.update({ pin: { ...pinHash, driverId: driver.id, failedTryCount: 0 } });
+    await record.save({ pin: { ...pinHash, driverId: driver.id, failedTryCount: 0 } });
     isUnlocked = true;
     publish();
   }
@@ -142,7 +142,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
 
       // The try is stored first, so that ending the process cannot undo it.
       const failedTryCount = storedPin.failedTryCount + 1;
-      await record.update({ pin: { ...storedPin, failedTryCount } });
+      await record.save({ pin: { ...storedPin, failedTryCount } });
       const isMatch = isMatchingPin(pin, storedPin);
       if (isMatch) await commit({ pin: { ...storedPin, failedTryCount: 0 } });
       else if (failedTryCount >= MAX_PIN_TRIES) await signOut('pinLockout');

@@ -20,5 +20,13 @@ export function createSessionRecord(secureStore) {
     return mutex.runExclusive(() => secureStore.setItem(SESSION_KEY, JSON.stringify(record)));
   }
 
-  return { load, update, read: () => record };
+  /** Applies `changes` only if the keychain takes them. */
+  function save(changes) {
+    return mutex.runExclusive(async () => {
+      await secureStore.setItem(SESSION_KEY, JSON.stringify({ ...record, ...changes }));
+      record = { ...record, ...changes };
+    });
+  }
+
+  return { load, update, save, read: () => record };
 }

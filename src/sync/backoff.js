@@ -16,7 +16,7 @@ export function countFailedAttempt({ attempts }, error) {
   return {
     attempts: attempts + 1,
     nextAttemptAt: Date.now() + getRetryDelayMs(attempts + 1),
-    lastError: error.code,
+    lastError: error.message,
   };
 }
 

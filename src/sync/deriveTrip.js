@@ -1,14 +1,11 @@
 import { isDue } from '../utils/deadline';
+import { hasEnded } from '../utils/tripSelectors';
 import { isStalled } from './backoff';
 
 export const WAITING_DELAY_MS = 2000;
 
 const STATUS_ORDER = ['assigned', 'accepted', 'in_progress', 'completed'];
 const STATUS_AFTER_TRANSITION = { accept: 'accepted', start: 'in_progress', complete: 'completed' };
-
-export function hasEnded(trip) {
-  return trip.status === 'completed' || trip.status === 'cancelled';
-}
 
 /** Returns whether `trip` already has the status that `transitionType` leads to, or a later one. */
 export function isTransitionApplied(trip, transitionType) {

@@ -1,7 +1,8 @@
 import { createDeadline } from '../utils/deadline';
+import { hasEnded } from '../utils/tripSelectors';
 import { reuseIfEqual, updateStore } from '../utils/updateStore';
 import { loadActionQueue } from './actionQueue';
-import { deriveTrip, hasEnded, isWaiting, WAITING_DELAY_MS } from './deriveTrip';
+import { deriveTrip, isWaiting, WAITING_DELAY_MS } from './deriveTrip';
 import { createSyncOperations } from './syncOperations';
 import { createSyncWorker } from './syncWorker';
 import { loadTripCache } from './tripCache';

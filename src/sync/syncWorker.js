@@ -60,8 +60,9 @@ export function createSyncWorker({
     const attempt = pendingFetch;
     onFetchStateChange({ isFetching: true });
     const fetchError = await operations.fetchTrips().catch((error) => {
-      onFetchStateChange({ isFetching: false, fetchError: error });
-      throw error;
+      // A cache that cannot be written must not hold back the queue.
+      if (!signal.aborted) crashReporter.recordError(error);
+      return error;
     });
     // A request that arrived meanwhile may concern a change that this response does not have.
     if (pendingFetch === attempt) {
@@ -87,7 +88,7 @@ export function createSyncWorker({
       .map(({ actions }) => [...actions]);
 
     await fetchIfDue();
-    while (unsentGroups.length > 0) {
+    while (unsentGroups.length > 0 && !signal.aborted) {
       unsentGroups.sort((first, second) => first[0].id - second[0].id);
       const [group] = unsentGroups;
       const isSent = await sendAction(group.shift());
@@ -106,7 +107,7 @@ export function createSyncWorker({
   async function runRequestedPasses() {
     let waitMs = DELAY_AFTER_ERROR_MS;
     try {
-      while (isPassRequested) {
+      while (isPassRequested && !signal.aborted) {
         isPassRequested = false;
         await runPass();
       }

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { hasEnded } from './deriveTrip';
+import { hasEnded } from '../utils/tripSelectors';
 import { getTripChange } from './tripChanges';
 
 const KEY_PREFIX = 'cache.';

@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { hasEnded } from './deriveTrip';
+import { hasEnded } from '../utils/tripSelectors';
 
 const ALERTED_FIELDS = ['scheduledAt', 'pickup', 'dropoff', 'passengerCount', 'notes'];
 

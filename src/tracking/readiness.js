@@ -4,10 +4,12 @@ import { updateStore } from '../utils/updateStore';
 
 /** Returns the first condition for starting a trip that is not met, or null. */
 export function getLocationIssue(state) {
-  if (state.foregroundPermission !== 'granted') return state.foregroundPermission;
+  if (state.foregroundPermission === 'undetermined') return 'undetermined';
+  // With Location Services off, iOS also reports the permission as denied.
+  if (!state.isGpsEnabled) return 'gpsOff';
+  if (state.foregroundPermission === 'denied') return 'denied';
   if (!state.isPrecise) return 'approximate';
-  if (state.backgroundPermission !== 'granted') return 'foregroundOnly';
-  return state.isGpsEnabled ? null : 'gpsOff';
+  return state.backgroundPermission === 'granted' ? null : 'foregroundOnly';
 }
 
 /** Holds the permissions and system settings that tracking depends on. */
