@@ -93,13 +93,24 @@
   opacity: 0.45;
 }
 
-.panel input,
-.panel progress {
+.panel input {
   accent-color: var(--accent);
 }
 
 .panel progress {
   flex: 1;
+  height: 6px;
+  overflow: hidden;
+  border-radius: 3px;
+  background: var(--surfaceControl);
+}
+
+.panel progress::-webkit-progress-bar {
+  background: transparent;
+}
+
+.panel progress::-webkit-progress-value {
+  background: var(--accent);
 }
 
 .panel ul,
