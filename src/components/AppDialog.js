@@ -1,24 +1,29 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDialogRegistration } from '../context/DialogContext';
 import { sizes } from '../styles/tokens';
 import AppText from './AppText';
 import PillButton from './PillButton';
 
-const CONTAINER_STYLE = {
-  alignSelf: 'center',
-  width: '90%',
-  maxWidth: sizes.dialogMaxWidth,
-  maxHeight: '92%',
-  boxShadow: 'none',
-};
+const CONTAINER_STYLE = { alignSelf: 'center', boxShadow: 'none' };
 
 /**
  * `actions` are buttons, which share a line when they fit and otherwise stack, last on top. The
  * default is a Cancel button.
  */
 export default function AppDialog({ isVisible, title, message, actions, onDismiss, children }) {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  useDialogRegistration(isVisible);
   // Unmounting skips Paper's fade-out, during which the dialog would show its next props.
   if (!isVisible) return null;
+
+  // On iOS Paper splits its container's style over two views, so the limits go on the content.
+  const sizeStyle = {
+    width: Math.min(sizes.dialogMaxWidth, width - 2 * sizes.screenMargin),
+    maxHeight: height - insets.top - insets.bottom - 2 * sizes.screenMargin,
+  };
 
   return (
     <Portal>
@@ -32,7 +37,8 @@ export default function AppDialog({ isVisible, title, message, actions, onDismis
         <View
           role="dialog"
           aria-label={title}
-          className="shrink gap-5 rounded-panel border border-border bg-surfaceRaised p-6"
+          className="gap-5 rounded-panel border border-border bg-surfaceRaised p-6"
+          style={sizeStyle}
         >
           <ScrollView contentContainerClassName="gap-2">
             <AppText role="heading" variant="figure">

@@ -1,16 +1,42 @@
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useIsKeyboardVisible from '../hooks/useIsKeyboardVisible';
 import { sizes } from '../styles/tokens';
 import ScreenFrame from './ScreenFrame';
 
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 480;
+const MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD = 480;
+const FIELD_HINT_HEIGHT = 36;
 
 /** A scrolling screen whose `footer`, the primary action, stays above the keyboard. */
 export default function FormFrame({ header, footer, children }) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
   // In landscape, a pinned footer and the keyboard would leave no room for the focused field.
-  const isFooterPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const isFooterPinned = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_FOOTER_AND_KEYBOARD;
   const footerView = <View className="px-5 pb-4 pt-3">{footer}</View>;
+
+  // iOS does not scroll to the focused field when the keyboard shrinks the viewport.
+  useEffect(() => {
+    if (!isKeyboardVisible) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, fieldHeight) => {
+        const offset = Math.min(top, top + fieldHeight + FIELD_HINT_HEIGHT - viewportHeight);
+        if (offset > 0) scrollViewRef.current.scrollTo({ y: offset });
+      },
+    );
+  }, [isKeyboardVisible, viewportHeight]);
 
   return (
     <KeyboardAvoidingView
@@ -19,10 +45,17 @@ export default function FormFrame({ header, footer, children }) {
       style={{ flex: 1 }}
     >
       <ScreenFrame maxWidth={sizes.formMaxWidth}>
-        <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-          {header}
-          <View className="grow px-5 pb-3">{children}</View>
-          {!isFooterPinned && footerView}
+        <ScrollView
+          ref={scrollViewRef}
+          contentContainerClassName="grow"
+          keyboardShouldPersistTaps="handled"
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        >
+          <View ref={contentRef} collapsable={false} className="grow">
+            {header}
+            <View className="grow px-5 pb-3">{children}</View>
+            {!isFooterPinned && footerView}
+          </View>
         </ScrollView>
         {isFooterPinned && footerView}
       </ScreenFrame>

@@ -23,7 +23,7 @@ export default function TextField({
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const { fontSize } = isLarge ? typography.figure : typography.emphasis;
-  const heightClass = inputProps.multiline ? 'min-h-36 py-4' : 'min-h-14 py-2';
+  const heightClass = inputProps.multiline ? 'max-h-56 min-h-36 py-4 leading-6' : 'min-h-14 py-2';
 
   return (
     <View className="gap-2">
@@ -37,7 +37,7 @@ export default function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          className={`min-w-0 flex-1 px-0 text-text outline-none ${heightClass}`}
+          className={`min-w-0 flex-1 px-0 text-text web:outline-none ${heightClass}`}
           style={{ fontSize }}
           maxFontSizeMultiplier={isLarge ? 1.3 : 2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 import ConflictDialog from '../components/shell/ConflictDialog';
 import ToastHost from '../components/shell/ToastHost';
+import { DialogProvider } from '../context/DialogContext';
 import useAlertToasts from '../hooks/useAlertToasts';
 import usePressedNotification from '../hooks/usePressedNotification';
 import { navigationTheme } from '../styles/theme';
@@ -19,11 +19,10 @@ export default function AppShell() {
   return (
     <PinLock>
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        {/* Dialogs render into the nearest host, so this one keeps them under the lock. */}
-        <Portal.Host>
+        <DialogProvider>
           <RootNavigator />
           <ConflictDialog />
-        </Portal.Host>
+        </DialogProvider>
         <ToastHost />
         <AlertListeners />
       </NavigationContainer>

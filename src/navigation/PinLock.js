@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { DialogProvider } from '../context/DialogContext';
 import { useSession } from '../context/SessionContext';
 import PinUnlockScreen from '../screens/PinUnlockScreen';
 
@@ -33,7 +34,9 @@ export default function PinLock({ children }) {
       </View>
       {isLocked && (
         <View className="absolute inset-0">
-          <PinUnlockScreen />
+          <DialogProvider>
+            <PinUnlockScreen />
+          </DialogProvider>
         </View>
       )}
     </View>

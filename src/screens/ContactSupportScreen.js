@@ -48,7 +48,14 @@ export default function ContactSupportScreen({ navigation, route }) {
   return (
     <FormFrame
       header={<ScreenHeader title="Contact support" onBack={navigation.goBack} />}
-      footer={<PillButton label="Send message" isBusy={isSending} onPress={submit} />}
+      footer={
+        <View className="gap-3">
+          {status === 'photoFailed' && (
+            <FieldError message="Your message was sent, but the photo wasn’t. Send again to add it." />
+          )}
+          <PillButton label="Send message" isBusy={isSending} onPress={submit} />
+        </View>
+      }
     >
       <SupportShortcuts />
       <View className="mt-6 gap-4">
@@ -72,9 +79,6 @@ export default function ContactSupportScreen({ navigation, route }) {
         />
         {Boolean(tripId) && <RelatedTripBadge tripId={tripId} />}
         {canAttachPhoto && <PhotoField photo={photoField.value} onChange={photoField.onChange} />}
-        {status === 'photoFailed' && (
-          <FieldError message="Your message was sent, but the photo wasn’t. Send again to add it." />
-        )}
       </View>
       <ConfirmDialog
         isVisible={discardGuard.isConfirming}

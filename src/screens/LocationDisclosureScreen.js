@@ -55,7 +55,7 @@ export default function LocationDisclosureScreen({ navigation }) {
         </>
       }
     >
-      <FormHeading title="Share your location on trips">
+      <FormHeading title={'Share your location on\u00A0trips'}>
         Amberline collects location data to track your trips for dispatch, even when the app is
         closed or not in use.
       </FormHeading>

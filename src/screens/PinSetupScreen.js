@@ -10,7 +10,7 @@ export default function PinSetupScreen() {
   return (
     <NewPinEntry
       title="Create a PIN"
-      hint="Choose 4 digits. You’ll enter them each time you open Amberline."
+      hint="These 4 digits will unlock Amberline."
       onSaved={requestNotificationPermission}
     />
   );

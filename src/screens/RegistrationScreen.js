@@ -12,7 +12,7 @@ import { useServices } from '../context/ServicesContext';
 import useAsyncAction from '../hooks/useAsyncAction';
 import { registrationRules, seatLimits } from '../utils/formRules';
 import { setServerFieldErrors } from '../utils/setServerFieldErrors';
-import { showErrorToast } from '../utils/toasts';
+import { showErrorToast, showToast } from '../utils/toasts';
 
 const DEFAULT_VALUES = { name: '', plate: '', seats: '', termsAccepted: false };
 
@@ -30,12 +30,21 @@ export default function RegistrationScreen() {
     });
   }
 
+  // An invalid text field takes focus and scrolls into view, but the checkbox may be off screen.
+  function handleInvalid({ termsAccepted, ...textErrors }) {
+    if (Object.keys(textErrors).length > 0) return;
+    showToast({ title: termsAccepted.message, tone: 'danger' });
+  }
+
   function handleError(error) {
     setServerFieldErrors(error, Object.keys(DEFAULT_VALUES), setError);
     showErrorToast(error);
   }
 
-  const [submit, isRegistering] = useAsyncAction(() => handleSubmit(register)(), handleError);
+  const [submit, isRegistering] = useAsyncAction(
+    () => handleSubmit(register, handleInvalid)(),
+    handleError,
+  );
   const [signOut, isSigningOut] = useAsyncAction(session.signOut);
 
   return (

@@ -17,7 +17,7 @@ const BADGES_BY_STATUS = {
 export default function DriverCard({ driver }) {
   return (
     <Card className="gap-3 p-4">
-      <View className="flex-row items-center gap-3.5">
+      <View className="flex-row items-start gap-3.5">
         <View
           aria-hidden
           className="h-[60px] w-[60px] items-center justify-center overflow-hidden rounded-full bg-accent"
@@ -27,7 +27,7 @@ export default function DriverCard({ driver }) {
             {getInitials(driver.name)}
           </AppText>
         </View>
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="min-h-[60px] flex-1 flex-row flex-wrap content-center items-center justify-between gap-2">
           <View className="max-w-full">
             <AppText variant="figure">{driver.name}</AppText>
             <AppText color="textSecondary">{formatPhoneNumber(driver.phone)}</AppText>

@@ -57,10 +57,10 @@ export default function PinEntry({ title, hint, error, header, badge, footer, on
       <ScrollView contentContainerClassName="grow">
         {header && <View className={isSideBySide ? 'absolute z-10' : ''}>{header}</View>}
         <View
-          className={`grow items-center justify-center px-5 py-3 ${isSideBySide ? 'flex-row gap-6' : 'gap-2'}`}
+          className={`grow items-center justify-center px-5 py-3 ${isSideBySide ? 'flex-row gap-6' : 'gap-3'}`}
         >
           <View
-            className={`items-center ${isShort ? 'gap-3' : 'gap-5'} ${isSideBySide ? 'flex-1' : 'w-full'}`}
+            className={`items-center ${isShort ? 'gap-3' : 'gap-4'} ${isSideBySide ? 'flex-1' : 'w-full'}`}
           >
             {badge}
             {!isShort && <BrandMark size={56} />}
