@@ -5,7 +5,8 @@ info:
     version: 1.0.0,
     description: "Times are RFC 3339 and ranges are half-open. Text lengths count
       characters. A 2xx response means that the change is committed. Another driver's resource is 404. A missing, expired or
-      revoked credential is 401, and a suspended driver is 403 `driver_suspended`. A 429 carries `Retry-After`.",
+      revoked credential is 401, and a suspended driver is 403 `driver_suspended`. A 429 carries `Retry-After`.
+      A token without a driver is 403 `registration_required`, except on operations marked `x-allows-unregistered`.",
   }
 paths:
   /healthz:
@@ -65,6 +66,7 @@ paths:
   /auth/refresh:
     post:
       operationId: refreshToken
+      x-allows-unregistered: true
       summary: Issue a new token for the same session
       security:
         - driverToken: []
@@ -78,6 +80,7 @@ paths:
   /auth/logout:
     post:
       operationId: logoutDriver
+      x-allows-unregistered: true
       summary: Revoke the session
       security:
         - driverToken: []
@@ -87,6 +90,7 @@ paths:
   /drivers:
     post:
       operationId: registerDriver
+      x-allows-unregistered: true
       summary: Create the pending driver; a repeat returns the existing one
       security:
         - driverToken: []
@@ -126,6 +130,7 @@ paths:
   /config:
     get:
       operationId: getAppConfig
+      x-allows-unregistered: true
       summary: Settings for the app; also open to a token that has no driver yet
       security:
         - driverToken: []
@@ -1099,8 +1104,12 @@ components:
       type: object
       required: [polyline, pointCount]
       properties:
-        polyline: { type: string }
-        pointCount: { type: integer }
+        polyline:
+          {
+            type: string,
+            description: The stored points without the jumps that the distance also ignores.,
+          }
+        pointCount: { type: integer, description: All stored points. }
     LocationPoint:
       type: object
       description: 'Ranges are absent on purpose: an invalid point is counted in `rejectedCount` and does not fail its batch.'
@@ -1301,7 +1310,7 @@ components:
         plannedPolyline: { type: string, maxLength: 100000, nullable: true }
     TripPatch:
       type: object
-      description: An absent field is unchanged. An empty string clears a text field.
+      description: An absent field is unchanged. An empty string clears a text field. Moving a stop without `plannedPolyline` replaces the planned route.
       required: [version]
       properties:
         version: { type: integer }
@@ -1359,7 +1368,10 @@ components:
             changedFields:
               type: array
               items: { type: string }
-            driverName: { type: string, description: The driver that the entry concerns. }
+            driverId:
+              { type: string, format: uuid, description: The driver that the entry concerns. }
+            driverName:
+              { type: string, description: That driver's name; empty for a deleted account. }
             reason: { type: string }
             reportedAt:
               {
