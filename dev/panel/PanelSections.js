@@ -25,13 +25,13 @@ export default function PanelSections({ controls, services, onRestart }) {
         <h2>Next step</h2>
         <p>{getNextStep({ session, currentTrip, driveStatus: drive.status })}</p>
       </section>
-      <DispatchSection driver={session.driver} currentTrip={currentTrip} />
-      <DriveSection drive={drive} hasActiveTrip={Boolean(activeTrip)} />
-      <PhoneSection controls={controls} onRestart={onRestart} />
       <div className="panel-columns">
         <SmsSection />
         <NotificationSection controls={controls} />
       </div>
+      <DispatchSection driver={session.driver} currentTrip={currentTrip} />
+      <DriveSection drive={drive} hasActiveTrip={Boolean(activeTrip)} />
+      <PhoneSection controls={controls} onRestart={onRestart} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listSmsMessages } from './panelApi';
 
-const VISIBLE_MESSAGE_COUNT = 3;
+const VISIBLE_MESSAGE_COUNT = 2;
 
 export default function SmsSection() {
   const { data: messages = [], isError } = useQuery({

@@ -8,10 +8,9 @@
   background: var(--surfaceControl);
   color: var(--text);
   color-scheme: dark;
-  font:
-    15px/1.4 system-ui,
-    Roboto,
-    sans-serif;
+  font-family: -apple-system, 'Segoe UI', Roboto, sans-serif;
+  font-size: 15px;
+  line-height: 1.4;
 }
 
 .preview-phone {
