@@ -2,12 +2,11 @@ import { createRouteFixes, FIX_INTERVAL_MS } from '../../dev/simulation/routeFix
 import { sampleTrips } from '../../dev/simulation/sampleTrips';
 import { getRouteLengthM } from '../../src/utils/routeProgress';
 import { expect, test } from '../fixtures';
-import { startTrip } from '../screens/accountSteps';
 
 async function signInAndStartTrip({ phone, dispatch }, tripFields) {
   const trip = await dispatch.createTrip(tripFields);
   await phone.signIn();
-  await startTrip(phone, trip);
+  await phone.startTrip(trip);
   return trip;
 }
 

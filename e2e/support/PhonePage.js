@@ -73,6 +73,15 @@ export class PhonePage {
     await expect(this.getText('Connected').first()).toBeVisible();
   }
 
+  /** Accepts and starts an assigned trip, and ends on Active trip. */
+  async startTrip(trip) {
+    await this.openTab('Trips');
+    await this.page.getByTestId('trip-list').getByText(trip.pickup.label).first().click();
+    await this.getButton('Accept').click();
+    await this.getButton('Start trip').click();
+    await expect(this.getButton('Complete trip')).toBeVisible();
+  }
+
   /** Delivers a part of the trip's route at once, as a drive that ends now. Returns the fixes. */
   async driveRoute(trip, { fromFraction = 0, toFraction = 1 } = {}) {
     const routeFixes = createRouteFixes(trip);
