@@ -3,6 +3,7 @@ import { format } from 'node:util';
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
+import './ignoreStackWarning';
 import App from '../App';
 import GridMapView from '../dev/map/GridMapView';
 import { removeToast } from '../src/utils/toasts';
@@ -13,11 +14,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// React Navigation's stack reads the deprecated InteractionManager when it is imported.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
-  __esModule: true,
-  default: (key, message) => key === 'interaction-manager-deprecated' || console.warn(message),
-}));
 
 const TRANSITION_DURATION_MS = 1000;
 

@@ -6,8 +6,6 @@ import {
   dismissToasts,
   failNextRequest,
   holdNextRequest,
-  openTrip,
-  startOpenTrip,
 } from './accountSteps';
 
 const NEW_PHONE = '+14155550177';
@@ -67,9 +65,7 @@ test('the PIN lock and sign-out messages', async ({ phone, dispatch, server }) =
   await phone.launch();
   await captureState(phone, 'pin-unlock', 'Enter your PIN');
   await phone.enterPin();
-  await openTrip(phone, trip);
-  await phone.getButton('Accept').click();
-  await startOpenTrip(phone);
+  await phone.startTrip(trip);
 
   await phone.launch();
   await phone.enterPin(WRONG_PIN + WRONG_PIN + '11');

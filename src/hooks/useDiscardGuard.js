@@ -7,9 +7,10 @@ export default function useDiscardGuard(hasDraft) {
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(hasDraft, ({ data }) => setHeldAction(data.action));
 
-  return {
-    isConfirming: heldAction !== null,
-    discard: () => navigation.dispatch(heldAction),
-    cancel: () => setHeldAction(null),
-  };
+  function discard() {
+    setHeldAction(null);
+    navigation.dispatch(heldAction);
+  }
+
+  return { isConfirming: heldAction !== null, discard, cancel: () => setHeldAction(null) };
 }

@@ -45,7 +45,10 @@ export default function RegistrationScreen() {
     () => handleSubmit(register, handleInvalid)(),
     handleError,
   );
-  const [signOut, isSigningOut] = useAsyncAction(session.signOut);
+  const [signOut] = useAsyncAction(() => {
+    setIsConfirmingExit(false);
+    return session.signOut();
+  });
 
   return (
     <FormFrame
@@ -98,7 +101,6 @@ export default function RegistrationScreen() {
         confirmLabel="Leave"
         cancelLabel="Stay"
         isDestructive
-        isBusy={isSigningOut}
         onConfirm={signOut}
         onCancel={() => setIsConfirmingExit(false)}
       />

@@ -5,7 +5,7 @@ import { ALWAYS_OPTION } from './locationTexts';
 // Each function returns `{ title, status, detail, remedy? }`. `status` is 'passed', 'warning',
 // 'failed' or 'idle', and `remedy` is a key of the result of useTrackingRemedies.
 
-const FIX_TIMEOUT_S = 60;
+export const FIX_TIMEOUT_MS = 60_000;
 
 export function checkLocationPermission({ foregroundPermission, backgroundPermission }) {
   const title = 'Location permission';
@@ -73,9 +73,9 @@ export function checkLastFix({ isTracking, lastFixAt, now }) {
   const advice = 'Keep the phone where it has a view of the sky.';
   if (!lastFixAt) return { title, status: 'warning', detail: `None yet. ${advice}` };
 
-  const ageS = (now - lastFixAt) / 1000;
-  const age = ageS < 1 ? 'Just now' : `${formatDuration(ageS)} ago`;
-  return ageS < FIX_TIMEOUT_S
+  const ageMs = now - lastFixAt;
+  const age = ageMs < 1000 ? 'Just now' : `${formatDuration(ageMs / 1000)} ago`;
+  return ageMs < FIX_TIMEOUT_MS
     ? { title, status: 'passed', detail: age }
     : { title, status: 'warning', detail: `${age}. ${advice}` };
 }

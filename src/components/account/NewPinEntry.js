@@ -30,7 +30,7 @@ export default function NewPinEntry({ title, hint, header, onSaved }) {
     <PinEntry
       title={isConfirming ? 'Confirm your PIN' : title}
       hint={isConfirming ? 'Enter the same 4 digits once more.' : hint}
-      error={hasMismatch ? 'The PINs didn’t match. Choose one and enter it twice.' : undefined}
+      error={hasMismatch ? 'The PINs didn’t match. Start again.' : undefined}
       header={header}
       onSubmit={isConfirming ? confirmPin : choosePin}
     />
