@@ -30,6 +30,11 @@ function canExtend(batch, clockShiftMs) {
   return batch.payload.points.length < sizeLimit && batch.payload.clockShiftMs === clockShiftMs;
 }
 
+function appendBatch(batchesByTripId, batch) {
+  if (!batchesByTripId.has(batch.tripId)) batchesByTripId.set(batch.tripId, []);
+  batchesByTripId.get(batch.tripId).push(batch);
+}
+
 export function getUnsentPoints({ payload }) {
   return payload.points.slice(payload.sentCount).map(decodePoint);
 }
@@ -41,16 +46,15 @@ export function getUnsentPoints({ payload }) {
  */
 export function createPointQueue(storedBatches, { storage, crashReporter, createAction, getKey }) {
   const batchesByTripId = new Map();
+  const unsentBatchesByTripId = new Map();
   const unsavedBatches = new Set();
 
   function getBatches(tripId) {
     return batchesByTripId.get(tripId) ?? [];
   }
 
-  function appendBatch(batch) {
-    if (!batchesByTripId.has(batch.tripId)) batchesByTripId.set(batch.tripId, []);
-    batchesByTripId.get(batch.tripId).push(batch);
-    return batch;
+  function getUnsentBatches(tripId) {
+    return unsentBatchesByTripId.get(tripId) ?? [];
   }
 
   /** A batch that cannot be written stays in memory, is still uploaded, and is written later. */
@@ -72,47 +76,48 @@ export function createPointQueue(storedBatches, { storage, crashReporter, create
       let batch = getBatches(tripId).at(-1);
       if (!batch || !canExtend(batch, clockShiftMs)) {
         const payload = { points: [], sentCount: 0, clockShiftMs };
-        batch = appendBatch(createAction('location_batch', tripId, payload));
+        batch = createAction('location_batch', tripId, payload);
+        appendBatch(batchesByTripId, batch);
       }
+      if (!hasUnsentPoints(batch)) appendBatch(unsentBatchesByTripId, batch);
       batch.payload.points.push(encodePoint(point));
       unsavedBatches.add(batch);
     }
     return saveBatches();
   }
 
-  function updateBatch(batch, changes) {
-    unsavedBatches.add(Object.assign(batch, changes));
-    return saveBatches();
-  }
-
+  /** `batch` is its trip's oldest unsent one, because a trip's batches are sent in order. */
   function markSent(batch, pointCount) {
-    const payload = { ...batch.payload, sentCount: batch.payload.sentCount + pointCount };
-    return updateBatch(batch, { payload, ...NO_ATTEMPTS });
+    batch.payload.sentCount += pointCount;
+    if (!hasUnsentPoints(batch)) getUnsentBatches(batch.tripId).shift();
+    return saveRetryFields(batch, NO_ATTEMPTS);
   }
 
-  /** A trip's batches are sent in order, so the unsent ones are the last ones. */
-  function getUnsentBatches(tripId) {
-    const batches = getBatches(tripId);
-    const firstIndex = batches.findIndex(hasUnsentPoints);
-    return firstIndex === -1 ? [] : batches.slice(firstIndex);
+  function saveRetryFields(batch, retryFields) {
+    unsavedBatches.add(Object.assign(batch, retryFields));
+    return saveBatches();
   }
 
   async function removeTrip(tripId) {
     const batches = getBatches(tripId);
     batchesByTripId.delete(tripId);
+    unsentBatchesByTripId.delete(tripId);
     batches.forEach((batch) => unsavedBatches.delete(batch));
     await storage.removeValues(batches.map(getKey));
   }
 
-  storedBatches.forEach(appendBatch);
+  for (const batch of storedBatches) {
+    appendBatch(batchesByTripId, batch);
+    if (hasUnsentPoints(batch)) appendBatch(unsentBatchesByTripId, batch);
+  }
 
   return {
     add,
     markSent,
     removeTrip,
     getUnsentBatches,
-    recordFailure: (batch, error) => updateBatch(batch, countFailedAttempt(batch, error)),
-    hasFailedUpload: (tripId) => getBatches(tripId).find(hasUnsentPoints)?.attempts > 0,
+    recordFailure: (batch, error) => saveRetryFields(batch, countFailedAttempt(batch, error)),
+    hasFailedUpload: (tripId) => getUnsentBatches(tripId)[0]?.attempts > 0,
     getTripIds: () => [...batchesByTripId.keys()],
     getPoints: (tripId) =>
       getBatches(tripId).flatMap((batch) => batch.payload.points.map(decodePoint)),
