@@ -28,6 +28,7 @@ import (
 	"amberline/server/internal/ratelimit"
 )
 
+//nolint:gosec // This JWT secret signs only development tokens.
 var defaultEnvironment = map[string]string{
 	"HTTP_ADDR":     "127.0.0.1:8080",
 	"JWT_SECRET":    "amberline-development-secret-not-for-production",

@@ -30,17 +30,18 @@ func TestNewRejectsInvalidBaseURL(t *testing.T) {
 }
 
 func TestGetKeepsPathAndQueryOfBaseURL(t *testing.T) {
-	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		_, _ = w.Write([]byte(r.URL.RequestURI()))
+	requestURIs := make(chan string, 1)
+	server := httptest.NewServer(http.HandlerFunc(func(_ http.ResponseWriter, r *http.Request) {
+		requestURIs <- r.URL.RequestURI()
 	}))
 	defer server.Close()
 	client, err := httpclient.New(server.URL+"/prefix?key=1", time.Minute)
 	require.NoError(t, err)
 
-	response, err := client.Get(t.Context(), "search", url.Values{"q": {"a&b"}})
+	_, err = client.Get(t.Context(), "search", url.Values{"q": {"a&b"}})
 
 	require.NoError(t, err)
-	assert.Equal(t, "/prefix/search?key=1&q=a%26b", string(response.Body))
+	assert.Equal(t, "/prefix/search?key=1&q=a%26b", <-requestURIs)
 }
 
 func TestGetTimesOut(t *testing.T) {

@@ -3,6 +3,7 @@ package reminder
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -27,6 +28,17 @@ const acquireLeaseSQL = `
 	ON CONFLICT (driver_id) DO UPDATE SET expires_at = excluded.expires_at
 	WHERE reminder_leases.expires_at <= now()`
 
+// A trip that changed again during the send has a new changed_at, and so stays unreported. The rows are
+// locked in the order of their trips, as everywhere else.
+const markRemindedSQL = `
+	UPDATE trip_assignments SET reminder_sent_at = now()
+	WHERE (driver_id, trip_id) IN (
+		SELECT driver_id, trip_id FROM trip_assignments
+		JOIN json_to_recordset(?) AS reported (trip_id uuid, changed_at timestamptz) USING (trip_id, changed_at)
+		WHERE driver_id = ?
+		ORDER BY trip_id FOR UPDATE OF trip_assignments
+	)`
+
 // Service sends reminders.
 type Service struct {
 	DB  *gorm.DB
@@ -36,14 +48,15 @@ type Service struct {
 	TimeZone *time.Location
 }
 
-// change is a change by dispatch that has reached its driver neither through the app nor by SMS.
+// change is a change by dispatch that has reached its driver neither through the app nor by SMS. Its JSON
+// form is a record of markRemindedSQL.
 type change struct {
-	TripID      uuid.UUID
-	ChangedAt   time.Time
-	ScheduledAt time.Time
-	Phone       string
-	IsCancelled bool
-	IsRemoved   bool
+	TripID      uuid.UUID `json:"trip_id"`
+	ChangedAt   time.Time `json:"changed_at"`
+	ScheduledAt time.Time `json:"-"`
+	Phone       string    `json:"-"`
+	IsCancelled bool      `json:"-"`
+	IsRemoved   bool      `json:"-"`
 }
 
 // SendDue sends one SMS to each driver who has an overdue change near its pickup time.
@@ -96,26 +109,28 @@ func (s *Service) remindDriver(ctx context.Context, driverID uuid.UUID) error {
 		if err := s.SMS.Send(ctx, sms.Message{To: changes[0].Phone, Text: s.buildText(changes)}); err != nil {
 			return err
 		}
-	}
-	for _, reported := range changes {
-		if err := db.Transaction(func(tx *gorm.DB) error { return recordReminder(tx, driverID, reported) }); err != nil {
-			return fmt.Errorf("record reminder for trip %s: %w", reported.TripID, err)
+		if err := db.Transaction(func(tx *gorm.DB) error { return recordReminder(tx, driverID, changes) }); err != nil {
+			return fmt.Errorf("record reminder: %w", err)
 		}
 	}
 	return db.Exec(`DELETE FROM reminder_leases WHERE driver_id = ?`, driverID).Error
 }
 
-// recordReminder leaves a trip that changed again during the send unreported. It handles one trip in a
-// transaction, so that it cannot deadlock with a request that locks several.
-func recordReminder(tx *gorm.DB, driverID uuid.UUID, reported change) error {
-	err := trip.AppendAudit(tx, trip.AuditEntry{
-		TripID: reported.TripID, Actor: trip.SystemActor, Action: trip.ActionReminderSent, DriverID: &driverID,
-	})
+func recordReminder(tx *gorm.DB, driverID uuid.UUID, changes []change) error {
+	entries := make([]trip.AuditEntry, len(changes))
+	for index, reported := range changes {
+		entries[index] = trip.AuditEntry{
+			TripID: reported.TripID, Actor: trip.SystemActor, Action: trip.ActionReminderSent, DriverID: &driverID,
+		}
+	}
+	if err := trip.AppendAudit(tx, entries...); err != nil {
+		return err
+	}
+	changesJSON, err := json.Marshal(changes)
 	if err != nil {
 		return err
 	}
-	return tx.Exec(`UPDATE trip_assignments SET reminder_sent_at = now() WHERE driver_id = ? AND trip_id = ? AND changed_at = ?`,
-		driverID, reported.TripID, reported.ChangedAt).Error
+	return tx.Exec(markRemindedSQL, string(changesJSON), driverID).Error
 }
 
 func scopeUnreportedChanges(now time.Time) func(*gorm.DB) *gorm.DB {
