@@ -2,6 +2,7 @@ import { sampleTrips } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
 import { holdRequests } from '../support/holdRequests';
+import { getMorningTimeZone } from '../support/timeZones';
 import { captureState } from './accountSteps';
 
 const HISTORY_URL = '**/history?*';
@@ -33,6 +34,8 @@ function insertEndedTrips(server, driverId, { tripCount, intervalMinutes }) {
 
 const selectRange = (page, name) => page.getByRole('radio', { name }).click();
 
+test.use({ timezoneId: getMorningTimeZone() });
+
 test('History while loading, failed, empty, full and offline', async ({
   phone,
   server,
@@ -62,7 +65,7 @@ test('History while loading, failed, empty, full and offline', async ({
 
   await selectRange(page, 'Dates');
   await captureState(phone, 'history-date-picker', 'Show trips');
-  await phone.getText('Show trips').click();
+  await phone.getButton('Show trips').click();
 
   await expect(phone.getText('Driving')).toBeVisible();
   await phone.callControl('setNetworkConnected', false);

@@ -2,7 +2,8 @@ import { sampleStops, sampleTrips } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
 import { holdRequests } from '../support/holdRequests';
-import { captureState, dismissToasts, startTrip } from './accountSteps';
+import { getMorningTimeZone } from '../support/timeZones';
+import { captureState, dismissToasts, openTrip } from './accountSteps';
 
 const MINUTE_MS = 60_000;
 const TRIP_SYNC_URL = /\/trips(\?|$)/;
@@ -26,15 +27,29 @@ const longTextTrip = {
 
 const getTimeFromNow = (minutes) => new Date(Date.now() + minutes * MINUTE_MS).toISOString();
 
-async function openTrip(phone, text) {
-  await phone.openTab('Trips');
-  await phone.page.getByTestId('trip-list').getByText(text).first().click();
+/** Makes the trip in progress `minutes` older, on the phone and on the server. */
+async function skipDrivingTime(phone, minutes) {
+  const phoneTime = await phone.page.evaluate(() => Date.now());
+  await phone.page.clock.setSystemTime(phoneTime + minutes * MINUTE_MS);
+  await phone.server.runQuery(
+    `UPDATE trips SET started_at = started_at - $1 * interval '1 min' WHERE status = 'in_progress'`,
+    [minutes],
+  );
+}
+
+async function dragMap(page) {
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.mouse.move(260, 360, { steps: 3 });
+  await page.mouse.up();
 }
 
 async function completeTrip(phone) {
   await phone.getButton('Complete trip').click();
   await phone.getButton('Complete').click();
 }
+
+test.use({ timezoneId: getMorningTimeZone() });
 
 test('the lists while loading, failed, empty, full and offline', async ({ phone, dispatch }) => {
   const { page } = phone;
@@ -79,16 +94,19 @@ test('a trip from assignment to completion', async ({ phone, dispatch }) => {
   await phone.signIn();
   await captureState(phone, 'dashboard', 'Next up');
 
-  await openTrip(phone, 'Airport Terminal 2');
+  await openTrip(phone, trip);
   await captureState(phone, 'trip-detail-assigned', 'Planned route');
   await phone.getButton('Accept').click();
   await captureState(phone, 'trip-detail-accepted', 'Start trip');
 
   await phone.getButton('Start trip').click();
   await expect(phone.getText('Waiting for GPS')).toBeVisible();
+  await skipDrivingTime(phone, 4);
   await phone.driveRoute(trip, { toFraction: 0.6 });
   await captureState(phone, 'active-trip', 'You’re on');
 
+  await dragMap(page);
+  await phone.getButton('Recenter').click();
   await phone.getButton('Show whole route').click();
   await capturePhoneScreen(page, 'active-trip-overview');
 
@@ -97,7 +115,7 @@ test('a trip from assignment to completion', async ({ phone, dispatch }) => {
   await phone.getButton('Keep driving').click();
 
   await phone.getButton('Back').click();
-  await openTrip(phone, 'Northgate Campus');
+  await openTrip(phone, sampleTrips.medium);
   await phone.getButton('Accept').click();
   await captureState(phone, 'trip-detail-start-disabled', 'Finish your current trip first');
 
@@ -106,6 +124,7 @@ test('a trip from assignment to completion', async ({ phone, dispatch }) => {
   await captureState(phone, 'dashboard-active-trip', 'to go');
 
   await phone.getButton('Open map').click();
+  await skipDrivingTime(phone, 2);
   await phone.driveRoute(trip, { fromFraction: 0.6 });
   await phone.callControl('setNetworkConnected', false);
   await completeTrip(phone);
@@ -126,7 +145,7 @@ test('a trip that is blocked, loses its signal, is cancelled or is taken away', 
   await page.route('**/geocode/reverse?*', (route) => route.abort());
   await phone.signIn({ locationPermission: 'denied' });
 
-  await openTrip(phone, 'The Grand Metropolitan');
+  await openTrip(phone, trip);
   await captureState(phone, 'trip-detail-long-text', 'Planned route');
   await phone.getButton('Accept').click();
   await phone.getButton('Start trip').click();
@@ -139,18 +158,18 @@ test('a trip that is blocked, loses its signal, is cancelled or is taken away', 
 
   await phone.driveRoute(trip, { toFraction: 0.3 });
   await phone.callControl('setNetworkConnected', false);
-  await page.clock.setFixedTime(Date.now() + MINUTE_MS);
+  await skipDrivingTime(phone, 2);
   await captureState(phone, 'active-trip-no-signal', 'No GPS signal');
 
-  await page.clock.setSystemTime(Date.now() + MINUTE_MS);
   await phone.callControl('setNetworkConnected', true);
   await expect(page.getByRole('img', { name: 'Connected' })).toBeVisible();
   await dispatch.cancelTrip(trip.id, 'The flight was diverted to Oakland.');
-  await captureState(phone, 'finished-trip-cancelled', 'Reason from dispatch');
-
+  await expect(phone.getText('Reason from dispatch')).toBeVisible();
   await dismissToasts(phone);
+  await capturePhoneScreen(page, 'finished-trip-cancelled');
+
   await phone.getButton('Back').click();
-  await openTrip(phone, 'Northgate Campus');
+  await openTrip(phone, sampleTrips.medium);
   await dispatch.post(`/dispatch/trips/${otherTrip.id}/assign`, { driverId: null });
   await captureState(phone, 'trip-detail-removed', 'no longer yours');
 });
@@ -160,7 +179,8 @@ test('a completion that the server keeps refusing', async ({ phone, dispatch }) 
   const trip = await dispatch.createTrip(sampleTrips.medium);
   await page.route('**/trips/*/complete', (route) => route.abort());
   await phone.signIn();
-  await startTrip(phone, trip);
+  await phone.startTrip(trip);
+  await skipDrivingTime(phone, 3);
   await phone.driveRoute(trip);
   await completeTrip(phone);
 

@@ -5,15 +5,15 @@ import { useSession } from '../context/SessionContext';
 
 /** Keeps the screen on while the caller is visible. A covered or locked screen stays mounted. */
 export default function useKeepAwake() {
-  const { keepAwake } = useServices().device;
+  const { keepAwake, crashReporter } = useServices().device;
   const { isUnlocked } = useSession();
   const isVisible = useIsFocused() && isUnlocked;
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    keepAwake.activate();
+    keepAwake.activate().catch(crashReporter.recordError);
     return () => {
-      keepAwake.deactivate();
+      keepAwake.deactivate().catch(crashReporter.recordError);
     };
-  }, [isVisible, keepAwake]);
+  }, [isVisible, keepAwake, crashReporter]);
 }

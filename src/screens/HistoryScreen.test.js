@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DatePickerModal } from 'react-native-paper-dates';
+import { Calendar } from 'react-native-paper-dates';
 
 import { faults } from '../../test/inMemoryServer';
 import {
@@ -106,11 +106,12 @@ describe('date picker', () => {
     await selectRange('Dates');
 
     await runAndSettle(() =>
-      fireEvent(screen.UNSAFE_getByType(DatePickerModal.type), 'confirm', {
+      fireEvent(screen.UNSAFE_getByType(Calendar.type), 'change', {
         startDate: new Date(2027, 0, 3),
         endDate: new Date(2027, 0, 4),
       }),
     );
+    await pressButton('Show trips');
 
     expect(screen.getByText('3 Jan – 4 Jan')).toBeOnTheScreen();
     expect(getSummary()).toHaveTextContent(/^2Trips/);

@@ -10,13 +10,13 @@ import { hasEnded } from '../utils/tripSelectors';
 
 export default function TripDetailScreen({ route }) {
   const { tripId } = route.params;
-  const { trips } = useServices();
+  const { trips, device } = useServices();
   const status = useTripsStatus();
   const trip = useCachedTrip(tripId);
 
   useEffect(() => {
-    trips.markOpened(tripId);
-  }, [trips, tripId]);
+    trips.markOpened(tripId).catch(device.crashReporter.recordError);
+  }, [trips, device, tripId]);
 
   if (trip) {
     const TripView = hasEnded(trip) ? FinishedTrip : TripDetail;

@@ -9,7 +9,7 @@ export default function HistoryPlaceholder({ history }) {
       <EmptyState
         icon="time-outline"
         title="No trips in this period"
-        body="Completed and cancelled trips show up here. Pick other dates to look further back."
+        body="Completed and cancelled trips show up here. Try other dates."
       />
     );
   }

@@ -24,7 +24,12 @@ export default function CurrentAddress() {
           <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
             {hasAddress ? 'You’re on' : 'Your position'}
           </AppText>
-          <AppText variant="emphasis" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant={hasAddress ? 'emphasis' : 'body'}
+            className="font-medium"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
             {locationText}
           </AppText>
         </View>

@@ -2,7 +2,7 @@ import usePlannedLine from '../../hooks/usePlannedLine';
 import useServiceStore from '../../hooks/useServiceStore';
 import MapCanvas from './MapCanvas';
 
-export default function LiveTripMap({ trip }) {
+export default function LiveTripMap({ trip, coveredHeight }) {
   const { plannedLine, boundsPoints } = usePlannedLine(trip, 'secondary');
   const position = useServiceStore('tracking', (state) => state.position);
   // The tracker bounds the length of `path`. Its last point can be older than `position`.
@@ -16,6 +16,7 @@ export default function LiveTripMap({ trip }) {
       lines={[plannedLine, { id: 'driven', kind: 'primary', points }]}
       boundsPoints={boundsPoints}
       vehicle={position}
+      coveredHeight={coveredHeight}
     />
   );
 }

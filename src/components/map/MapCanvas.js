@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapView } from '../../context/ServicesContext';
 import RoundIconButton from '../RoundIconButton';
 
+// The sides keep a fitted route clear of the round buttons.
+const FIT_PADDING = { top: 32, side: 84, bottom: 32 };
+
 function getCamera(mode, boundsPoints, vehiclePoint) {
   if (mode === 'free') return null;
   if (!vehiclePoint) return { mode: 'fit', points: boundsPoints };
@@ -14,9 +17,17 @@ function getCamera(mode, boundsPoints, vehiclePoint) {
 
 /**
  * The map with the trip's stops and the camera control. The camera follows `vehicle`, or frames
- * `boundsPoints` without one, until the driver drags the map.
+ * `boundsPoints` without one, until the driver drags the map. `coveredHeight` is the part at the
+ * top that a card hides.
  */
-export default function MapCanvas({ label, trip, lines, boundsPoints, vehicle }) {
+export default function MapCanvas({
+  label,
+  trip,
+  lines,
+  boundsPoints,
+  vehicle,
+  coveredHeight = 0,
+}) {
   const MapView = useMapView();
   const insets = useSafeAreaInsets();
   const isAnimated = !useReducedMotion();
@@ -27,8 +38,13 @@ export default function MapCanvas({ label, trip, lines, boundsPoints, vehicle })
     [mode, boundsPoints, vehicle],
   );
   const fitPadding = useMemo(
-    () => ({ top: insets.top + 84, right: 56, bottom: 28, left: insets.left + 56 }),
-    [insets.top, insets.left],
+    () => ({
+      top: insets.top + coveredHeight + FIT_PADDING.top,
+      right: FIT_PADDING.side,
+      bottom: FIT_PADDING.bottom,
+      left: insets.left + FIT_PADDING.side,
+    }),
+    [insets.top, insets.left, coveredHeight],
   );
   const markers = [
     { kind: 'pickup', point: trip.pickup },

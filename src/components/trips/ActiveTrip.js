@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
+import useIsWideLayout from '../../hooks/useIsWideLayout';
 import useKeepAwake from '../../hooks/useKeepAwake';
 import { getStopName } from '../../utils/tripSelectors';
 import AppText from '../AppText';
+import Divider from '../Divider';
 import Icon from '../Icon';
 import CurrentAddress from '../map/CurrentAddress';
 import LiveTripMap from '../map/LiveTripMap';
@@ -10,17 +12,23 @@ import MapScreenLayout from '../map/MapScreenLayout';
 import ActiveTripStats from './ActiveTripStats';
 import CompleteTripActions from './CompleteTripActions';
 import PassengerCount from './PassengerCount';
+import PassengerNotes from './PassengerNotes';
+import StopList from './StopList';
 import SyncNotice from './SyncNotice';
 import TrackingWarning from './TrackingWarning';
+
+const ADDRESS_CARD_HEIGHT = 68;
 
 /** Subscribes to neither the clock nor the tracker: only the children that show them do. */
 export default function ActiveTrip({ trip }) {
   const navigation = useNavigation();
+  const isWideLayout = useIsWideLayout();
   useKeepAwake();
 
   return (
     <MapScreenLayout
-      map={<LiveTripMap trip={trip} />}
+      map={<LiveTripMap trip={trip} coveredHeight={ADDRESS_CARD_HEIGHT} />}
+      minMapHeightRatio={0.42}
       topBar={<CurrentAddress />}
       footer={<CompleteTripActions trip={trip} />}
     >
@@ -35,7 +43,7 @@ export default function ActiveTrip({ trip }) {
           <AppText variant="caption" color="textSecondary">
             Drop-off
           </AppText>
-          <AppText variant="figure" numberOfLines={3}>
+          <AppText variant="figure" numberOfLines={2}>
             {getStopName(trip.dropoff)}
           </AppText>
         </View>
@@ -44,6 +52,13 @@ export default function ActiveTrip({ trip }) {
       </Pressable>
       <ActiveTripStats trip={trip} />
       <SyncNotice trip={trip} />
+      {isWideLayout && (
+        <>
+          <Divider />
+          <StopList trip={trip} />
+          <PassengerNotes notes={trip.notes} />
+        </>
+      )}
     </MapScreenLayout>
   );
 }

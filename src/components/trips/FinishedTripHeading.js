@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormats from '../../hooks/useFormats';
 import useToday from '../../hooks/useToday';
 import { formatDayTitle } from '../../utils/dayGroups';
@@ -17,6 +18,8 @@ export default function FinishedTripHeading({ trip }) {
   const { title, icon, color } = OUTCOMES[trip.status];
   const endTime = getEndTime(trip);
   const times = [trip.startedAt, endTime].filter(Boolean).map(formatTime).join(' – ');
+  // The summary can replace a trip in progress without a change of screen.
+  useAnnouncement(title);
 
   return (
     <View className="flex-row items-center gap-3">

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import useNow from '../../hooks/useNow';
 import useServiceStore from '../../hooks/useServiceStore';
+import { FIX_TIMEOUT_MS } from '../../utils/trackingChecks';
 import Banner from '../Banner';
 import LocationIssueBanner from '../LocationIssueBanner';
 
-const FIX_TIMEOUT_MS = 60_000;
 const CHECK_INTERVAL_MS = 5000;
 
 /** Says why no position is being recorded. Renders nothing while tracking works. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import useFormats from '../../hooks/useFormats';
 import useNow from '../../hooks/useNow';
 import { useAcceptTrip } from '../../hooks/useTripActions';
@@ -16,6 +16,7 @@ import SyncNotice from './SyncNotice';
 import TripStatusBadge from './TripStatusBadge';
 
 const COUNTDOWN_INTERVAL_MS = 15_000;
+const PICKUP_TIME_WIDTH = 96;
 
 function PickupCountdown({ time }) {
   const now = useNow(COUNTDOWN_INTERVAL_MS);
@@ -39,6 +40,7 @@ function AcceptButton({ tripId }) {
 function TripCard({ trip, isNew = false }) {
   const navigation = useNavigation();
   const { formatTime } = useFormats();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <Card isHighlighted={isNew} className="" testID="trip-card">
@@ -48,8 +50,11 @@ function TripCard({ trip, isNew = false }) {
         className="gap-3 p-4 active:opacity-70"
         onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
-          <View className="max-w-full flex-row flex-wrap items-baseline gap-x-2">
+        <View className="flex-row flex-wrap items-start gap-x-1 gap-y-1.5">
+          <View
+            className="grow flex-row flex-wrap items-baseline gap-x-2"
+            style={{ flexBasis: PICKUP_TIME_WIDTH * fontScale }}
+          >
             <AppText variant="figure">{formatTime(trip.scheduledAt)}</AppText>
             <PickupCountdown time={trip.scheduledAt} />
           </View>
