@@ -1,7 +1,9 @@
+import { fileURLToPath } from 'node:url';
+
 import { tailwindTheme } from '../src/styles/tailwindTheme.js';
 
 export default {
-  content: { relative: true, files: ['src/**/*.{js,jsx}'] },
+  content: [fileURLToPath(new URL('src/**/*.{js,jsx}', import.meta.url))],
   theme: {
     extend: {
       ...tailwindTheme,

@@ -1,9 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, runnerImport } from 'vite';
 
-const tailwindConfigPath = fileURLToPath(new URL('tailwind.config.js', import.meta.url));
+// Vite loads it, because the app's tokens are ES modules in a package that Node reads as CommonJS.
+const { module: tailwindConfig } = await runnerImport(
+  fileURLToPath(new URL('tailwind.config.js', import.meta.url)),
+);
 
 // The Host header is kept, so that the server sees the requests as same-origin.
 const apiProxy = { target: process.env.API_PROXY_TARGET ?? 'http://127.0.0.1:8080' };
@@ -11,7 +14,7 @@ const apiProxy = { target: process.env.API_PROXY_TARGET ?? 'http://127.0.0.1:808
 export default defineConfig({
   base: '/backoffice/',
   plugins: [react()],
-  css: { postcss: { plugins: [tailwindcss(tailwindConfigPath)] } },
+  css: { postcss: { plugins: [tailwindcss(tailwindConfig.default)] } },
   server: {
     host: '127.0.0.1',
     port: 5173,

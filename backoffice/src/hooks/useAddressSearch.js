@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 
+import { useConfig } from '../context/ConfigContext';
 import { searchAddresses } from '../services/geocodeApi';
-import { useConfig } from './useSession';
 
 const MIN_TEXT_LENGTH = 3;
 const DEBOUNCE_MS = 350;

@@ -22,11 +22,6 @@ export function useSession() {
   return useQuery({ queryKey: sessionKey, queryFn: restoreSession, staleTime: 'static' });
 }
 
-/** The server's DispatchConfig. Available only below SessionGate. */
-export function useConfig() {
-  return useSession().data.config;
-}
-
 export function useSignIn() {
   const queryClient = useQueryClient();
   return useMutation({

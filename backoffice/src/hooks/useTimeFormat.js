@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { useConfig } from '../context/ConfigContext';
 import { createTimeFormat } from '../utils/timeFormat';
-import { useConfig } from './useSession';
 
 const uses24HourClock = !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
   .hour12;

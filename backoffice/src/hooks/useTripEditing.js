@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { v4 as createId } from 'uuid';
 
+import { useConfig } from '../context/ConfigContext';
 import { assignTrip, createTrip, updateTrip } from '../services/tripApi';
 import { getChangedFields, toFormValues, toTripFields } from '../utils/tripForm';
-import { useConfig } from './useSession';
 import { useTripMutation } from './useTrips';
 
 const isEmpty = (object) => Object.keys(object).length === 0;

@@ -1,8 +1,8 @@
 import { useSearchParams } from 'react-router';
 
+import { useConfig } from '../context/ConfigContext';
 import { getTripListParams, parseTripFilters } from '../utils/tripFilters';
 import { useNow } from './useNow';
-import { useConfig } from './useSession';
 
 /** The trip list's filters. They are kept in the URL, so Back and bookmarks restore them. */
 export function useTripFilters() {

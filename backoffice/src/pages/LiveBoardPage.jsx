@@ -2,9 +2,8 @@ import { useState } from 'react';
 
 import AttentionPanel from '../components/board/AttentionPanel';
 import BoardMap from '../components/board/BoardMap';
-import BoardTable from '../components/board/BoardTable';
+import BoardTripPanel from '../components/board/BoardTripPanel';
 import ConnectionBadge from '../components/board/ConnectionBadge';
-import QueryBoundary from '../components/common/QueryBoundary';
 import StatRow from '../components/common/StatRow';
 import Page from '../components/layout/Page';
 import AssignTripDialog from '../components/trips/AssignTripDialog';
@@ -16,7 +15,7 @@ import { isFailing } from '../utils/queryState';
 
 function getMapNotice({ vehicles, hasLoaded, hasFailed }) {
   if (!hasLoaded) return hasFailed ? 'Couldn’t load the vehicles' : 'Loading vehicles…';
-  return vehicles.size === 0 ? 'No vehicles on the road' : null;
+  return vehicles.size === 0 ? 'No vehicles on the road' : 'Select a vehicle to see its route';
 }
 
 export default function LiveBoardPage() {
@@ -62,18 +61,12 @@ export default function LiveBoardPage() {
           <AttentionPanel {...handlers} />
         </div>
       </div>
-      <div className="card flex h-[30%] shrink-0 flex-col">
-        <QueryBoundary query={board} subject="today’s trips" isCompact>
-          {(data) => (
-            <BoardTable
-              board={data}
-              vehicles={fleet.vehicles}
-              selectedTripId={selectedTripId}
-              {...handlers}
-            />
-          )}
-        </QueryBoundary>
-      </div>
+      <BoardTripPanel
+        boardQuery={board}
+        vehicles={fleet.vehicles}
+        selectedTripId={selectedTripId}
+        {...handlers}
+      />
       {assigningTripId && (
         <AssignTripDialog tripId={assigningTripId} onClose={() => setAssigningTripId(null)} />
       )}

@@ -50,6 +50,10 @@
     @apply rounded after:absolute after:inset-0;
   }
 
+  .selected-row {
+    @apply bg-white/5 shadow-[inset_3px_0_0] shadow-accent;
+  }
+
   .data-table {
     @apply w-full table-fixed border-separate border-spacing-0 text-left text-[14px];
   }
@@ -59,7 +63,7 @@
   }
 
   .data-table td {
-    @apply h-[51px] border-b py-1.5;
+    @apply h-[51px] text-pretty border-b py-1.5;
   }
 
   .data-table :is(th, td) {

@@ -18,11 +18,12 @@
   @apply cursor-crosshair;
 }
 
-.stop-marker-pickup {
-  @apply rounded-full border-[5px] border-success bg-background;
+/* Chromium focuses a clicked SVG shape that has a tooltip. */
+path.leaflet-interactive:focus:not(:focus-visible) {
+  outline: none;
 }
 
-.stop-marker-dropoff {
+.dropoff-marker {
   @apply rounded-md border-2 border-background bg-accentLight;
 }
 
@@ -54,17 +55,4 @@
 
 .vehicle.is-stale .vehicle-label {
   @apply bg-dangerTint text-danger;
-}
-
-/* A crowded map shows small discs, and a label only on hover or selection. */
-.vehicle.is-compact:not(:hover) .vehicle-disc {
-  @apply m-2 size-[18px] border-2 shadow-none;
-}
-
-.vehicle.is-compact:not(:hover) .vehicle-arrow {
-  @apply h-2 w-[7px];
-}
-
-.vehicle.is-compact:not(:hover) .vehicle-label {
-  @apply hidden;
 }

@@ -2,6 +2,9 @@ import { formatDuration } from '../../../src/utils/formatDuration';
 import { describeVehicle, getDriverName, getFirstName } from './driverText';
 import { formatAge } from './tripText';
 
+/** Whether the driver has yet to learn that the trip was cancelled or reassigned. */
+export const isUndeliveredWithdrawal = (item) => item.kind === 'undelivered' && item.isDismissible;
+
 /** The `{ title, detail }` of an AttentionItem at `now`. */
 export function describeAttentionItem(item, timeFormat, now) {
   const { formatShortDateTime } = timeFormat;
@@ -10,6 +13,13 @@ export function describeAttentionItem(item, timeFormat, now) {
   const elapsedS = Math.max(0, (now - Date.parse(item.since)) / 1000);
   const reminder =
     item.reminderSentAt && `${name} was sent a text at ${formatShortDateTime(item.reminderSentAt)}`;
+
+  if (isUndeliveredWithdrawal(item)) {
+    return {
+      title: `${name} may still drive the ${trip}`,
+      detail: `It was withdrawn, but the app hasn’t received that. ${reminder ?? ''}`.trim(),
+    };
+  }
 
   switch (item.kind) {
     case 'unassigned':
@@ -27,7 +37,10 @@ export function describeAttentionItem(item, timeFormat, now) {
         detail: `${name} is ${formatDuration(elapsedS)} late`,
       };
     case 'no_position':
-      return { title: `No signal from ${name}`, detail: `Last position ${formatAge(elapsedS)}` };
+      return {
+        title: `No signal from ${name}`,
+        detail: `No position for ${formatDuration(elapsedS)}`,
+      };
     case 'long_running':
       return {
         title: `${trip} still running`,

@@ -20,7 +20,7 @@ test.each([
   ['undelivered', '08:20 trip not delivered', 'Tom’s app hasn’t received the latest change'],
   ['not_accepted', '08:20 trip not accepted', 'Waiting for Tom'],
   ['late_start', '08:20 trip not started', 'Tom is 3 min late'],
-  ['no_position', 'No signal from Tom', 'Last position 3 min ago'],
+  ['no_position', 'No signal from Tom', 'No position for 3 min'],
   ['long_running', '08:20 trip still running', 'Tom started 3 min ago'],
   [
     'driven_after_removal',
@@ -36,4 +36,9 @@ test.each([
 test('says when the driver was sent an SMS', () => {
   const item = { kind: 'not_accepted', reminderSentAt: '2027-01-12T08:02:00Z' };
   expect(describeItem(item).detail).toBe('Tom was sent a text at 08:02');
+});
+
+test('distinguishes a withdrawal that the former driver has not received', () => {
+  const item = { kind: 'undelivered', isDismissible: true };
+  expect(describeItem(item).title).toBe('Tom may still drive the 08:20 trip');
 });

@@ -1,3 +1,5 @@
+import { differenceInMinutes } from 'date-fns';
+
 import { TRIP_FIELD_LABELS } from './tripText';
 
 const ANONYMOUS_ACTORS = {
@@ -28,10 +30,11 @@ function getTitle({ action, details }) {
 /** The `{ title, actor, detail }` of an AuditEntry. */
 export function describeAuditEntry(entry, timeFormat) {
   const { changedFields, reason, reportedAt } = entry.details;
+  const isReportedLate = reportedAt && differenceInMinutes(entry.occurredAt, reportedAt) !== 0;
   const details = [
     changedFields?.map((field) => TRIP_FIELD_LABELS[field] ?? field).join(', '),
     reason,
-    reportedAt && `Stated time: ${timeFormat.formatShortDateTime(reportedAt)}`,
+    isReportedLate && `Happened at ${timeFormat.formatShortDateTime(reportedAt)}`,
   ];
   return {
     title: getTitle(entry),

@@ -3,6 +3,7 @@ import { formatDuration, formatRelativeTime } from '../../../src/utils/formatDur
 import { decodePolyline } from '../../../src/utils/polyline';
 import { getRouteProgress } from '../../../src/utils/routeProgress';
 import { getStopName, isUpcoming } from '../../../src/utils/tripSelectors';
+import { getFirstName } from './driverText';
 
 const STALE_POSITION_AGE_S = 120;
 
@@ -25,6 +26,21 @@ export const formatRoute = ({ pickup, dropoff }) =>
 
 export const formatAge = (ageS) => (ageS < 1 ? 'now' : `${formatDuration(ageS)} ago`);
 
+export function getVehicleLabel(vehicle) {
+  const name = getFirstName(vehicle.driverName);
+  const age = formatAge(vehicle.ageS);
+  return isStale(vehicle) ? `${name} · ${age}` : `${name} · ${vehicle.plate} · ${age}`;
+}
+
+const plannedRoutesByTrip = new WeakMap();
+
+/** Cached, because the board needs the routes of up to 100 trips on every poll. */
+export function getPlannedRoute(trip) {
+  if (!plannedRoutesByTrip.has(trip))
+    plannedRoutesByTrip.set(trip, decodePolyline(trip.plannedPolyline));
+  return plannedRoutesByTrip.get(trip);
+}
+
 function describeDrive(trip, vehicle, now) {
   if (!vehicle) {
     const isOverdue = now - Date.parse(trip.startedAt) >= STALE_POSITION_AGE_S * 1000;
@@ -33,7 +49,7 @@ function describeDrive(trip, vehicle, now) {
   if (isStale(vehicle)) {
     return { text: `No signal for ${formatDuration(vehicle.ageS)}`, isProblem: true };
   }
-  const progress = getRouteProgress(decodePolyline(trip.plannedPolyline), vehicle);
+  const progress = getRouteProgress(getPlannedRoute(trip), vehicle);
   return { text: progress ? `${formatDistance(progress.remainingM)} to go` : 'On the road' };
 }
 

@@ -13,14 +13,14 @@ import { Link } from 'react-router';
 
 import { useDismissAttentionItem } from '../../hooks/useAttention';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { describeAttentionItem } from '../../utils/attentionText';
+import { describeAttentionItem, isUndeliveredWithdrawal } from '../../utils/attentionText';
 import { showErrorToast } from '../../utils/errorMessage';
 import Banner from '../common/Banner';
 import BannerAction from '../common/BannerAction';
 
 const KINDS = {
   unassigned: { tone: 'accent', icon: helpCircleOutline, action: 'assign' },
-  undelivered: { tone: 'accent', icon: mailUnreadOutline, action: 'open' },
+  undelivered: { tone: 'accent', icon: mailUnreadOutline, action: 'assign' },
   not_accepted: { tone: 'accent', icon: alarmOutline, action: 'assign' },
   late_start: { tone: 'danger', icon: alarmOutline, action: 'assign' },
   no_position: { tone: 'danger', icon: cloudOfflineOutline, action: 'select' },
@@ -33,7 +33,8 @@ const KINDS = {
 function AttentionCard({ item, now, onSelect, onAssign }) {
   const { title, detail } = describeAttentionItem(item, useTimeFormat(), now);
   const dismiss = useDismissAttentionItem();
-  const { tone, icon, action } = KINDS[item.kind];
+  const { tone, icon } = KINDS[item.kind];
+  const action = isUndeliveredWithdrawal(item) ? 'open' : KINDS[item.kind].action;
   const { tripId, driver } = item;
 
   const actionProps = {

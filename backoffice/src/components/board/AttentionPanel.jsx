@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { checkmarkCircleOutline } from 'ionicons/icons';
 
 import { useAttention } from '../../hooks/useAttention';
@@ -13,18 +14,16 @@ export default function AttentionPanel({ onSelect, onAssign }) {
   function renderItems({ items, itemCount }) {
     if (items.length === 0) {
       return (
-        <div className="flex flex-1 rounded-card border">
-          <EmptyState
-            icon={checkmarkCircleOutline}
-            tone="success"
-            title="All clear"
-            message="Late trips, lost signals and new drivers show up here."
-          />
-        </div>
+        <EmptyState
+          icon={checkmarkCircleOutline}
+          tone="success"
+          title="All clear"
+          message="Late trips, lost signals and new drivers show up here."
+        />
       );
     }
     return (
-      <ul className="relative min-h-0 flex-1 space-y-3 overflow-y-auto rounded-card">
+      <ul className="space-y-3">
         {items.map((item) => (
           <li key={item.id}>
             <AttentionCard item={item} now={now} onSelect={onSelect} onAssign={onAssign} />
@@ -45,9 +44,16 @@ export default function AttentionPanel({ onSelect, onAssign }) {
         Needs attention
         {attention.data?.itemCount > 0 && <span> {attention.data.itemCount}</span>}
       </h2>
-      <QueryBoundary query={attention} subject="this list" isCompact>
-        {renderItems}
-      </QueryBoundary>
+      <div
+        className={clsx(
+          'flex min-h-0 flex-1 flex-col overflow-y-auto rounded-card',
+          !attention.data?.items.length && 'border',
+        )}
+      >
+        <QueryBoundary query={attention} subject="this list">
+          {renderItems}
+        </QueryBoundary>
+      </div>
     </section>
   );
 }

@@ -9,7 +9,7 @@ import VehicleLayer from '../map/VehicleLayer';
 import SelectedTripCard from './SelectedTripCard';
 
 // Room for the vehicles' labels on the right, and for the selected trip's card at the bottom.
-const OVERVIEW_FIT = { paddingTopLeft: [64, 64], paddingBottomRight: [200, 64] };
+const OVERVIEW_FIT = { paddingTopLeft: [64, 80], paddingBottomRight: [200, 64] };
 const SELECTION_FIT = { paddingTopLeft: [64, 48], paddingBottomRight: [160, 120] };
 
 function getUpcomingPickups(trips) {
@@ -48,7 +48,7 @@ export default function BoardMap({ trips, vehicles, notice, selectedTrip, onSele
         </>
       )}
       <VehicleLayer vehicles={vehicles} selectedTripId={selectedTrip?.id} onSelect={onSelect} />
-      {notice && !selectedTrip && <MapNotice>{notice}</MapNotice>}
+      {!selectedTrip && <MapNotice>{notice}</MapNotice>}
     </MapView>
   );
 }

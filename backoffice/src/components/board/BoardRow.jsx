@@ -8,7 +8,7 @@ import TripStatusBadge from '../trips/TripStatusBadge';
 
 function BoardRow({ trip, progressText, isProblem, isSelected, onSelect, onAssign }) {
   return (
-    <tr className={clsx('relative', isSelected ? 'bg-accent/10' : 'hover:bg-white/[0.03]')}>
+    <tr className={clsx('relative', isSelected ? 'selected-row' : 'hover:bg-white/[0.03]')}>
       <PickupTimeCell scheduledAt={trip.scheduledAt} isTodayImplied />
       <td>
         <button
@@ -26,7 +26,7 @@ function BoardRow({ trip, progressText, isProblem, isSelected, onSelect, onAssig
         <TripStatusBadge status={trip.status} />
       </td>
       <td className={isProblem ? 'text-danger' : undefined}>
-        <span className="line-clamp-2">{progressText}</span>
+        <span className="line-clamp-2 text-balance">{progressText}</span>
       </td>
     </tr>
   );

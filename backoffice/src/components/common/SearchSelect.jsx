@@ -22,18 +22,13 @@ export default function SearchSelect({
   onSearch,
   options,
   notes,
-  opensOnFocus,
+
   ...inputProps
 }) {
   const allNotes =
     options.length > MAX_OPTION_COUNT ? ['Keep typing to narrow the list.', ...notes] : notes;
   return (
-    <Combobox
-      value={value}
-      onChange={onChange}
-      onClose={() => onSearch('')}
-      immediate={opensOnFocus}
-    >
+    <Combobox value={value} onChange={onChange} onClose={() => onSearch('')}>
       <div className="relative min-w-0 flex-1">
         <ComboboxInput
           autoComplete="off"

@@ -20,6 +20,8 @@ export default function ZonedTimeField({
   const { timeZone, formatZoneLabel, formatTime } = useTimeFormat();
   const id = useId();
   const occurrences = findOccurrences(value, timeZone);
+  const chosenOccurrence =
+    occurrences.find(({ offsetMin }) => offsetMin === value.offsetMin) ?? occurrences[0];
   const inputProps = { 'aria-describedby': id, 'aria-invalid': Boolean(error) };
 
   return (
@@ -60,7 +62,9 @@ export default function ZonedTimeField({
         </fieldset>
       )}
       <div id={id} className="mt-1.5 text-caption">
-        <p className="text-textSecondary">Time zone: {formatZoneLabel(occurrences[0]?.instant)}</p>
+        <p className="text-textSecondary">
+          Time zone: {formatZoneLabel(chosenOccurrence?.instant)}
+        </p>
         {error ? (
           <p role="alert" className="text-danger">
             {error}

@@ -2,8 +2,8 @@ import { add, remove, scanOutline } from 'ionicons/icons';
 import { latLngBounds } from 'leaflet';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { useMap } from '../../context/MapContext';
 import IconButton from '../common/IconButton';
-import { useMap } from './mapContext';
 
 const FIT_OPTIONS = { padding: [64, 64], maxZoom: 16, animate: false };
 const BUTTON_CLASSES = 'size-9 border bg-surfaceRaised hover:bg-surfaceControl';

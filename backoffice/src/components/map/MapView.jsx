@@ -4,8 +4,8 @@ import { useCallback, useEffect, useState } from 'react';
 
 import 'leaflet/dist/leaflet.css';
 import '../../styles/map.css';
-import { useConfig } from '../../hooks/useSession';
-import { MapContext } from './mapContext';
+import { useConfig } from '../../context/ConfigContext';
+import { MapContext } from '../../context/MapContext';
 
 // Routes and addresses also derive from OpenStreetMap, so this is shown even without tiles.
 const ATTRIBUTION =

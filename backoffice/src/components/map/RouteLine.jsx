@@ -2,7 +2,7 @@ import { polyline } from 'leaflet';
 import { useEffect } from 'react';
 
 import { colors } from '../../../../src/styles/tokens';
-import { useMap } from './mapContext';
+import { useMap } from '../../context/MapContext';
 
 /** `color` is a key of the color tokens. A grey line is drawn below the others. */
 export default function RouteLine({ points, color, isDashed, className }) {

@@ -11,7 +11,7 @@ const NO_POINTS = [];
 /** A trip's stops, planned route and the path that `driverId` drove, with the map fitted to them. */
 export default function TripLayer({ trip, driverId = trip.driverId, vehicle, fitOptions }) {
   const { pickup, dropoff, plannedPolyline } = trip;
-  const { data: drivenPath = NO_POINTS, isError } = useTripPath(trip, driverId);
+  const { data: drivenPath = NO_POINTS, isLoadingError } = useTripPath(trip, driverId);
   const plannedRoute = useMemo(
     () => (plannedPolyline ? decodePolyline(plannedPolyline) : [pickup, dropoff]),
     [plannedPolyline, pickup, dropoff],
@@ -34,7 +34,7 @@ export default function TripLayer({ trip, driverId = trip.driverId, vehicle, fit
         fitKey={`${trip.id} ${driverId}`}
         fitOptions={fitOptions}
       />
-      {isError && (
+      {isLoadingError && (
         <p
           role="alert"
           className="absolute bottom-8 right-3 rounded-full bg-dangerTint px-3 py-1 text-caption text-danger"

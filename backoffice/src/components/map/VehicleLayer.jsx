@@ -1,11 +1,15 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useMap } from './mapContext';
+import { useMap } from '../../context/MapContext';
+import VehicleDot from './VehicleDot';
 import VehicleMarker from './VehicleMarker';
 
-const MAX_LABEL_COUNT = 20;
+const MAX_LABEL_COUNT = 25;
 
-/** `vehicles` maps a trip id to its latest location. */
+/**
+ * Draws the `vehicles` in view, a Map from trip id to latest location. Markers are updated in
+ * place, outside React, because one poll can move hundreds of them.
+ */
 export default function VehicleLayer({ vehicles, selectedTripId, onSelect }) {
   const map = useMap();
   const markersByTripId = useRef(new Map());
@@ -15,19 +19,25 @@ export default function VehicleLayer({ vehicles, selectedTripId, onSelect }) {
     const markers = markersByTripId.current;
 
     function updateMarkers() {
-      const bounds = map.getBounds();
-      const visibleVehicles = [...vehicles.values()].filter((vehicle) => bounds.contains(vehicle));
-      const isCompact = visibleVehicles.length > MAX_LABEL_COUNT;
+      const bounds = map.getBounds().pad(0.1);
+      const visibleVehicles = new Map(
+        [...vehicles].filter(([, vehicle]) => bounds.contains(vehicle)),
+      );
+      const isCrowded = visibleVehicles.size > MAX_LABEL_COUNT;
+      const getMarkerClass = (tripId) =>
+        isCrowded && tripId !== selectedTripId ? VehicleDot : VehicleMarker;
+
       for (const [tripId, marker] of markers) {
-        if (vehicles.has(tripId)) continue;
+        if (visibleVehicles.has(tripId) && marker instanceof getMarkerClass(tripId)) continue;
         marker.remove();
         markers.delete(tripId);
       }
-      for (const [tripId, vehicle] of vehicles) {
+      for (const [tripId, vehicle] of visibleVehicles) {
         if (!markers.has(tripId)) {
-          markers.set(tripId, new VehicleMarker(map, vehicle, () => selectTrip(tripId)));
+          const MarkerClass = getMarkerClass(tripId);
+          markers.set(tripId, new MarkerClass(map, vehicle, () => selectTrip(tripId)));
         }
-        markers.get(tripId).update(vehicle, { isSelected: tripId === selectedTripId, isCompact });
+        markers.get(tripId).update(vehicle, selectedTripId);
       }
     }
 

@@ -1,5 +1,6 @@
 import { Dialog } from '@headlessui/react';
 
+import { ConfigContext } from '../../context/ConfigContext';
 import { useSession } from '../../hooks/useSession';
 import SignInPage from '../../pages/SignInPage';
 import ErrorState from '../common/ErrorState';
@@ -30,7 +31,7 @@ export default function SessionGate() {
 
   // After expiry the pages stay mounted behind the sign-in form, so their forms keep their values.
   return (
-    <>
+    <ConfigContext value={session.config}>
       <AppLayout />
       {session.isExpired && (
         <Dialog
@@ -42,6 +43,6 @@ export default function SessionGate() {
           <SignInPage expiredDispatcher={session.dispatcher} />
         </Dialog>
       )}
-    </>
+    </ConfigContext>
   );
 }

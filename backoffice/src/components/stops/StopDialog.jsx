@@ -12,6 +12,7 @@ import MapCamera from '../map/MapCamera';
 import MapNotice from '../map/MapNotice';
 import MapView from '../map/MapView';
 import StopMarker from '../map/StopMarker';
+import AddressSuggestions from './AddressSuggestions';
 import StopSelect from './StopSelect';
 
 const limits = apiConstraints.SavedStopRequest;
@@ -80,18 +81,17 @@ export default function StopDialog({ stop, unknownName = '', onClose }) {
           <TextField
             label="Name"
             hint="CSV files refer to the stop by this name."
-            data-autofocus={unknownName ? undefined : true}
+            data-autofocus
             error={errors.label?.message}
             {...register('label', getTextRules(limits.label, 'Enter a name.'))}
           />
+          <AddressSuggestions text={unknownName} location={location} onChoose={setLocation} />
           <Field label="Location" error={errors.location?.message}>
             {(attributes) => (
               <StopSelect
                 {...attributes}
                 ref={ref}
-                autoFocus={Boolean(unknownName)}
-                opensOnFocus={Boolean(unknownName)}
-                initialSearchText={unknownName}
+
                 value={location}
                 onChange={setLocation}
                 getDisplayText={(value) => (value ? formatCoordinates(value) : '')}

@@ -36,7 +36,7 @@ export default function StopDirectory({ stops, onEdit, onDelete }) {
                   key={stop.id}
                   className={clsx(
                     'flex items-center gap-1 pr-3',
-                    stop === selectedStop && 'bg-accent/10',
+                    stop === selectedStop && 'selected-row',
                   )}
                 >
                   <button
@@ -66,7 +66,12 @@ export default function StopDirectory({ stops, onEdit, onDelete }) {
       </div>
       <MapView label="Map of the saved stops" className="min-w-0 flex-1">
         {matches.map((stop) => (
-          <StopMarker key={stop.id} stop={stop} kind="saved" />
+          <StopMarker
+            key={stop.id}
+            stop={stop}
+            kind="saved"
+            onClick={() => setSelectedId(stop.id)}
+          />
         ))}
         <MapCamera
           points={selectedStop ? [selectedStop] : matches}

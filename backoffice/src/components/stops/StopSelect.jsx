@@ -2,8 +2,8 @@ import { bookmarkOutline, locateOutline, locationOutline } from 'ionicons/icons'
 import { useState } from 'react';
 
 import { getStopName } from '../../../../src/utils/tripSelectors';
+import { useConfig } from '../../context/ConfigContext';
 import { useAddressSearch } from '../../hooks/useAddressSearch';
-import { useConfig } from '../../hooks/useSession';
 import { useSavedStops } from '../../hooks/useStops';
 import { createPinnedStop, parseCoordinates } from '../../utils/coordinates';
 import { searchStops } from '../../utils/searchText';
@@ -36,9 +36,9 @@ function getNotes({ addressSearch, hasSavedStopsError, hasOptions, searchText })
 }
 
 /** Chooses a stop from the saved stops, an address search or pasted coordinates. */
-export default function StopSelect({ includesSavedStops, initialSearchText = '', ...props }) {
+export default function StopSelect({ includesSavedStops, ...props }) {
   const { addressSearchEnabled } = useConfig();
-  const [searchText, setSearchText] = useState(initialSearchText);
+  const [searchText, setSearchText] = useState('');
   const savedStops = useSavedStops();
   const position = parseCoordinates(searchText);
   const addressSearch = useAddressSearch(position ? '' : searchText);

@@ -25,7 +25,7 @@ export default function TicketInbox({ tickets, footer }) {
                 aria-current={ticket === selectedTicket}
                 className={clsx(
                   'block w-full px-5 py-3.5 text-left -outline-offset-4',
-                  ticket === selectedTicket ? 'bg-accent/10' : 'hover:bg-white/[0.03]',
+                  ticket === selectedTicket ? 'selected-row' : 'hover:bg-white/[0.03]',
                 )}
                 onClick={() => setSelectedId(ticket.id)}
               >

@@ -2,12 +2,12 @@ import { chatboxEllipsesOutline } from 'ionicons/icons';
 
 import { formatDistance } from '../../../../src/utils/formatDistance';
 import { formatDuration } from '../../../../src/utils/formatDuration';
-import { decodePolyline } from '../../../../src/utils/polyline';
+
 import { getRouteLengthM } from '../../../../src/utils/routeProgress';
 import { hasEnded } from '../../../../src/utils/tripSelectors';
 import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { describeProgress } from '../../utils/tripText';
+import { describeProgress, getPlannedRoute } from '../../utils/tripText';
 import Icon from '../common/Icon';
 import StatRow from '../common/StatRow';
 import TripFacts from './TripFacts';
@@ -21,7 +21,7 @@ function getStats(trip) {
       { label: 'Duration', value: formatDuration(trip.durationS) },
     );
   } else if (trip.plannedPolyline) {
-    const lengthM = getRouteLengthM(decodePolyline(trip.plannedPolyline));
+    const lengthM = getRouteLengthM(getPlannedRoute(trip));
     stats.push({ label: 'Planned route', value: formatDistance(lengthM) });
   }
   return stats;

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { toast } from 'react-hot-toast/headless';
 import { useNavigate } from 'react-router';
 
-import { useConfig } from '../../hooks/useSession';
+import { useConfig } from '../../context/ConfigContext';
 import { useSaveTripEdit } from '../../hooks/useTripEditing';
 import { getChangedFields, toFormValues } from '../../utils/tripForm';
 import EditConflict from './EditConflict';

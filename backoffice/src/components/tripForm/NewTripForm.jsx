@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { toast } from 'react-hot-toast/headless';
 import { useNavigate } from 'react-router';
 
-import { useConfig } from '../../hooks/useSession';
+import { useConfig } from '../../context/ConfigContext';
 import { useSaveNewTrip } from '../../hooks/useTripEditing';
 import { getEmptyFormValues, toDuplicateFormValues } from '../../utils/tripForm';
 import TripForm from './TripForm';

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
+import { useConfig } from '../../context/ConfigContext';
 import { useNow } from '../../hooks/useNow';
-import { useConfig } from '../../hooks/useSession';
 import { resolveWallTime } from '../../utils/wallTime';
 import ZonedTimeField from '../common/ZonedTimeField';
 

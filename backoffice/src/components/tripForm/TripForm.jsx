@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 
+import { useConfig } from '../../context/ConfigContext';
 import { useAssignmentWarnings } from '../../hooks/useAssignmentWarnings';
-import { useConfig } from '../../hooks/useSession';
 import { resolveWallTime } from '../../utils/wallTime';
 import Button from '../common/Button';
 import ErrorBanner from '../common/ErrorBanner';

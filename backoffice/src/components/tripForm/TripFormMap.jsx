@@ -17,6 +17,8 @@ export default function TripFormMap({ pickup, dropoff, pickedStopName, onPick, o
   // With one stop, the wider view stays, so that the other can still be clicked.
   const visiblePoints = stops.length === 2 ? stops : [...stops, ...savedStops];
 
+  const isUnused = (savedStop) => !stops.some(({ label }) => label === savedStop.label);
+
   return (
     <MapView
       label="Map of the stops"
@@ -24,6 +26,12 @@ export default function TripFormMap({ pickup, dropoff, pickedStopName, onPick, o
       onPick={pickedStopName && ((position) => onPick(createPinnedStop(position)))}
     >
       <RouteLine points={stops} color="accent" isDashed />
+      {pickedStopName &&
+        savedStops
+          .filter(isUnused)
+          .map((stop) => (
+            <StopMarker key={stop.id} stop={stop} kind="suggestion" onClick={onPick} />
+          ))}
       {pickup && <StopMarker stop={pickup} kind="pickup" />}
       {dropoff && <StopMarker stop={dropoff} kind="dropoff" />}
       <MapCamera

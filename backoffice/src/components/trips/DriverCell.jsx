@@ -26,7 +26,9 @@ export default function DriverCell({ trip, onAssign }) {
     <td>
       <p className="truncate">{getDriverName(trip.driver)}</p>
       {isDeliveryShown && (
-        <p className={`text-caption ${trip.isDelivered ? 'text-textSecondary' : 'text-accent'}`}>
+        <p
+          className={`text-balance text-caption ${trip.isDelivered ? 'text-textSecondary' : 'text-accent'}`}
+        >
           {describeDelivery(trip, timeFormat)}
         </p>
       )}

@@ -1,6 +1,6 @@
 import { downloadOutline } from 'ionicons/icons';
 
-import { useConfig } from '../../hooks/useSession';
+import { useConfig } from '../../context/ConfigContext';
 import { useExportTrips } from '../../hooks/useTrips';
 import { showErrorToast } from '../../utils/errorMessage';
 import { getExportFileName } from '../../utils/tripFilters';

@@ -1,6 +1,8 @@
+import { memo } from 'react';
+
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 
-export default function PickupTimeCell({ scheduledAt, isTodayImplied }) {
+function PickupTimeCell({ scheduledAt, isTodayImplied }) {
   const { formatTime, formatDate, isToday } = useTimeFormat();
   const isPickupToday = isToday(scheduledAt);
   return (
@@ -14,3 +16,5 @@ export default function PickupTimeCell({ scheduledAt, isTodayImplied }) {
     </td>
   );
 }
+
+export default memo(PickupTimeCell);

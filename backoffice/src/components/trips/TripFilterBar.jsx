@@ -2,6 +2,7 @@ import { useAllDrivers } from '../../hooks/useDrivers';
 import { PERIODS } from '../../utils/tripFilters';
 import ChipGroup from '../common/ChipGroup';
 import DebouncedSearchInput from '../common/DebouncedSearchInput';
+import Select from '../common/Select';
 import DriverSelect from '../drivers/DriverSelect';
 import { TRIP_STATUSES } from './tripStatuses';
 
@@ -22,9 +23,9 @@ export default function TripFilterBar({ filters, onChange }) {
           value={filters.search}
           onChange={(search) => onChange({ search })}
         />
-        <select
+        <Select
           aria-label="Status"
-          className="control w-44"
+          className="w-44"
           value={filters.status}
           onChange={(event) => onChange({ status: event.target.value })}
         >
@@ -34,7 +35,7 @@ export default function TripFilterBar({ filters, onChange }) {
               {label}
             </option>
           ))}
-        </select>
+        </Select>
         <div className="flex w-64">
           <DriverSelect
             aria-label="Driver"
