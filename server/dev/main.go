@@ -110,7 +110,8 @@ func newServer(ctx context.Context, cfg config.Config, previewOrigins []string) 
 	sentSMS, sentMail := &smsOutbox{}, &mailOutbox{}
 
 	server, err := app.New(ctx, cfg, app.Dependencies{
-		Logger:         slog.Default(),
+		// The control panel and the back office poll, so a line for each request would bury the rest.
+		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		SMS:            sentSMS,
 		Mailer:         sentMail,
 		Geocoder:       gridCity{},

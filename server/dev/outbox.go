@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"log/slog"
 	"net/http"
 	"sync"
 	"time"
@@ -46,9 +45,7 @@ type smsOutbox struct {
 	outbox
 }
 
-// Send also logs the text, which is how a developer with a real phone gets the sign-in code.
-func (o *smsOutbox) Send(ctx context.Context, message sms.Message) error {
-	slog.InfoContext(ctx, "SMS added to outbox", "to", message.To, "text", message.Text)
+func (o *smsOutbox) Send(_ context.Context, message sms.Message) error {
 	o.addMessage(sentMessage{To: message.To, Text: message.Text, SentAt: time.Now()})
 	return nil
 }
