@@ -73,6 +73,6 @@ export function describeDelivery(trip, timeFormat) {
   if (!trip.driver || trip.status === 'completed') return null;
   const status = trip.isDelivered ? 'Delivered' : 'Not delivered';
   return trip.reminderSentAt
-    ? `${status} · SMS ${timeFormat.formatShortDateTime(trip.reminderSentAt)}`
+    ? `${status}, SMS ${timeFormat.formatShortDateTime(trip.reminderSentAt)}`
     : status;
 }

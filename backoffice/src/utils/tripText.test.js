@@ -54,7 +54,7 @@ describe('describeDelivery', () => {
 
   test('says when the SMS for an undelivered change went out', () => {
     const trip = { driver: {}, isDelivered: false, reminderSentAt: '2027-01-12T08:02:00Z' };
-    expect(describeDelivery(trip, timeFormat)).toBe('Not delivered · SMS 08:02');
+    expect(describeDelivery(trip, timeFormat)).toBe('Not delivered, SMS 08:02');
   });
 
   test('returns null without a driver', () => {
