@@ -40,7 +40,8 @@ export default function AppDialog({ isVisible, title, message, actions, onDismis
           className="gap-5 rounded-panel border border-border bg-surfaceRaised p-6"
           style={sizeStyle}
         >
-          <ScrollView contentContainerClassName="gap-2">
+          {/* A ScrollView grows by default, which on a phone stretches the dialog to maxHeight. */}
+          <ScrollView className="grow-0" contentContainerClassName="gap-2">
             <AppText role="heading" variant="figure">
               {title}
             </AppText>

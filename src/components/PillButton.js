@@ -40,7 +40,7 @@ export default function PillButton({
     >
       {({ pressed }) => (
         <View
-          className="grow flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-4 py-2"
+          className="flex-row items-center justify-center gap-2 overflow-hidden rounded-full px-4 py-2"
           style={[shapeStyle, pressed && PRESSED_STYLE]}
         >
           {variant === 'primary' && !isDisabled && <AccentGradient />}

@@ -55,7 +55,7 @@ export default function PinEntry({ title, hint, error, header, badge, footer, on
   return (
     <ScreenFrame>
       <ScrollView contentContainerClassName="grow">
-        {header && <View className={isSideBySide ? 'absolute z-10' : ''}>{header}</View>}
+        {header && <View className={isSideBySide ? 'absolute z-10 w-24' : ''}>{header}</View>}
         <View
           className={`grow items-center justify-center px-5 py-3 ${isSideBySide ? 'flex-row gap-6' : 'gap-3'}`}
         >
