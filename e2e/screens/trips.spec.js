@@ -51,6 +51,9 @@ async function completeTrip(phone) {
 
 test.use({ timezoneId: getMorningTimeZone() });
 
+// A clock that is installed after launch cannot clear the timers that the app has already set.
+test.beforeEach(({ phone }) => phone.page.clock.install());
+
 test('the lists while loading, failed, empty, full and offline', async ({ phone, dispatch }) => {
   const { page } = phone;
   const failRequests = await holdRequests(page, TRIP_SYNC_URL);

@@ -113,6 +113,17 @@ describe('a newly assigned trip', () => {
   });
 });
 
+test('of several trips assigned while offline, the last assigned is pinned', async () => {
+  const app = await renderTrips([]);
+  await setNetworkConnected(app, false);
+  await app.assignTrip({ updatedAt: getTimestamp('08:14'), pickup: buildStop('Assigned last') });
+  await app.assignTrip({ updatedAt: getTimestamp('08:13'), pickup: buildStop('Assigned first') });
+
+  await setNetworkConnected(app, true);
+
+  expect(getCards()[0]).toHaveTextContent(/New.*Assigned last/);
+});
+
 test('a trip that dispatch takes away disappears', async () => {
   const { server, trips } = await renderTrips([{}]);
 

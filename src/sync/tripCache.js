@@ -87,7 +87,12 @@ export async function loadTripCache({ storage, driverId, getLocalWork }) {
     }
 
     const changes = isFirstFetch ? [] : results.filter(Boolean);
-    const newTrip = changes.findLast((change) => change.kind === 'assigned')?.trip;
+    // One fetch can bring several assignments, in any order.
+    const newTrip = changes
+      .filter((change) => change.kind === 'assigned')
+      .map((change) => change.trip)
+      .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt))
+      .at(-1);
     // Written last: after a crash before this line, the next fetch repeats the same changes.
     await saveSummary({
       updatedSince: nextUpdatedSince,
