@@ -74,6 +74,17 @@ func LockForUpdate(tx *gorm.DB, id uuid.UUID) (Driver, error) {
 	return lock(tx, id, clause.LockingStrengthUpdate)
 }
 
+// LockStatusesForShare is LockForShare for many drivers. It omits those that do not exist.
+func LockStatusesForShare(tx *gorm.DB, ids []uuid.UUID) ([]Status, error) {
+	var statuses []Status
+	err := tx.Model(&Driver{}).Clauses(clause.Locking{Strength: clause.LockingStrengthShare}).
+		Where("id IN ? AND status <> ?", ids, StatusDeleted).Order("id").Pluck("status", &statuses).Error
+	if err != nil {
+		return nil, fmt.Errorf("lock %d drivers: %w", len(ids), err)
+	}
+	return statuses, nil
+}
+
 func lock(tx *gorm.DB, id uuid.UUID, strength string) (Driver, error) {
 	var locked Driver
 	err := tx.Clauses(clause.Locking{Strength: strength}).

@@ -101,7 +101,7 @@ func TestLostListenerClosesSocketsAndThenRecovers(t *testing.T) {
 	f := startFleet(t)
 	socket := f.driver.OpenSocket()
 
-	// The listener's last statement is its LISTEN or its ping. The pool's idle connections may match too.
+	// The listener's last statement is its LISTEN or its ping.
 	f.server.Exec(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND (query LIKE 'LISTEN %' OR query = '-- ping')`)
 

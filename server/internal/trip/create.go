@@ -4,6 +4,8 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -47,23 +49,21 @@ func (s *Service) Create(ctx context.Context, actor Actor, draft Draft) (Details
 func Insert(tx *gorm.DB, trips []Trip, actor Actor, action Action) error {
 	var entries []AuditEntry
 	var events []event.Event
-	isLocked := map[uuid.UUID]bool{}
+	driverIDs := map[uuid.UUID]struct{}{}
 	for _, created := range trips {
 		entries = append(entries, AuditEntry{TripID: created.ID, Actor: actor, Action: action})
 		if created.DriverID == nil {
 			continue
 		}
 		driverID := *created.DriverID
-		if !isLocked[driverID] {
-			if err := lockAssignableDriver(tx, driverID); err != nil {
-				return err
-			}
-			isLocked[driverID] = true
-		}
+		driverIDs[driverID] = struct{}{}
 		entries = append(entries, AuditEntry{TripID: created.ID, Actor: actor, Action: ActionAssigned, DriverID: &driverID})
 		events = append(events, event.Event{Type: event.TripAssigned, DriverID: driverID, TripID: created.ID})
 	}
 
+	if err := lockAssignableDrivers(tx, slices.Collect(maps.Keys(driverIDs))...); err != nil {
+		return err
+	}
 	if err := tx.CreateInBatches(trips, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("insert %d trips: %w", len(trips), err)
 	}
@@ -76,14 +76,18 @@ func Insert(tx *gorm.DB, trips []Trip, actor Actor, action Action) error {
 	return event.Publish(tx, events...)
 }
 
-func lockAssignableDriver(tx *gorm.DB, driverID uuid.UUID) error {
-	assignee, err := driver.LockForShare(tx, driverID)
+// lockAssignableDrivers takes distinct ids.
+func lockAssignableDrivers(tx *gorm.DB, driverIDs ...uuid.UUID) error {
+	if len(driverIDs) == 0 {
+		return nil
+	}
+	statuses, err := driver.LockStatusesForShare(tx, driverIDs)
 	switch {
-	case errors.Is(err, driver.ErrNotFound):
-		return apperror.NewFieldError("driverId", "must be the id of a driver")
 	case err != nil:
 		return err
-	case assignee.Status != driver.StatusActive:
+	case len(statuses) < len(driverIDs):
+		return apperror.NewFieldError("driverId", "must be the id of a driver")
+	case slices.ContainsFunc(statuses, func(status driver.Status) bool { return status != driver.StatusActive }):
 		return errDriverNotActive
 	}
 	return nil

@@ -138,7 +138,7 @@ func lockForAssignment(tx *gorm.DB, id uuid.UUID, driverID *uuid.UUID) (Trip, er
 	if driverID == nil {
 		return lock(tx, id)
 	}
-	driverErr := lockAssignableDriver(tx, *driverID)
+	driverErr := lockAssignableDrivers(tx, *driverID)
 	if driverErr != nil && !errors.Is(driverErr, errDriverNotActive) {
 		return Trip{}, driverErr
 	}

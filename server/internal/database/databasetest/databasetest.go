@@ -8,6 +8,7 @@ import (
 	"net/url"
 	"os"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -80,7 +81,8 @@ func getServerConfig(t testing.TB) pgtestdb.Config {
 		Port:       strconv.Itoa(int(resolved.Port)),
 		User:       resolved.User,
 		Database:   resolved.Database,
-		Options:    options.Encode(),
+		// A connection URL does not read + as a space.
+		Options: strings.ReplaceAll(options.Encode(), "+", "%20"),
 		// Peer authentication admits only the connecting role, so the tests use it too.
 		TestRole:                  &pgtestdb.Role{Username: resolved.User},
 		ForceTerminateConnections: true,
