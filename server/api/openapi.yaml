@@ -896,7 +896,7 @@ components:
     TripSearch:
       name: q
       in: query
-      description: Part of a reference, stop name or address.
+      description: Part of a reference, stop name or address. One or two letters or digits match only at the start of a word.
       schema: { type: string, maxLength: 100 }
   responses:
     Error:

@@ -42,6 +42,8 @@ CREATE TABLE drivers (
     CHECK ((status = 'deleted') = (auth_uid IS NULL))
 );
 CREATE INDEX drivers_list_order ON drivers ((status <> 'pending'), lower(name), id);
+CREATE INDEX drivers_by_status ON drivers (status);
+CREATE INDEX drivers_search ON drivers USING gin (name gin_trgm_ops, plate gin_trgm_ops, phone gin_trgm_ops);
 
 CREATE TABLE dispatchers (
     id            uuid PRIMARY KEY,
@@ -101,7 +103,10 @@ CREATE TABLE trips (
 CREATE UNIQUE INDEX trips_one_in_progress_per_driver ON trips (driver_id) WHERE status = 'in_progress';
 CREATE INDEX trips_by_schedule ON trips (scheduled_at, id);
 CREATE INDEX trips_by_status ON trips (status, scheduled_at, id);
-CREATE INDEX trips_by_driver ON trips (driver_id, scheduled_at, id);
+-- For a filter with several statuses, trips_by_schedule would read the whole history to reach these trips.
+CREATE INDEX trips_non_terminal ON trips (scheduled_at, id)
+    WHERE status IN ('unassigned', 'assigned', 'accepted', 'in_progress');
+CREATE INDEX trips_by_driver ON trips (driver_id, scheduled_at, id, status);
 CREATE INDEX trips_by_driver_update ON trips (driver_id, updated_at);
 CREATE INDEX trips_by_driver_end ON trips (driver_id, ended_at, id) INCLUDE (distance_m, duration_s);
 CREATE INDEX trips_search ON trips USING gin (search_text gin_trgm_ops);

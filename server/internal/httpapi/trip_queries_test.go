@@ -215,3 +215,16 @@ func TestTripListFilters(t *testing.T) {
 		assert.Equal(t, []api.ID{match.ID}, ids, query)
 	}
 }
+
+func TestShortSearchMatchesOnlyTheStartOfAWord(t *testing.T) {
+	t.Parallel()
+	f := startFleet(t)
+	f.dispatch.CreateTrip(func(request *api.TripCreateRequest) {
+		request.Reference, request.Dropoff.Label = new("ZK-77"), new("Quay Yard")
+	})
+
+	for text, expectedCount := range map[string]int{"zk": 1, "77": 1, "Q": 1, "ya": 1, "ua": 0, "uay": 1} {
+		ids, _ := listTripPage(f.dispatch, "q="+text)
+		assert.Len(t, ids, expectedCount, text)
+	}
+}

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"regexp"
 	"strings"
 	"time"
 
@@ -64,9 +65,21 @@ func (f Filter) Apply(db *gorm.DB) *gorm.DB {
 		db = db.Where("trips.scheduled_at < ?", *f.To)
 	}
 	if text := strings.TrimSpace(f.Query); text != "" {
-		db = db.Where("trips.search_text LIKE lower(?)", database.BuildContainsPattern(text))
+		db = applySearch(db, text)
 	}
 	return db
+}
+
+var shortSearchPattern = regexp.MustCompile(`^[0-9A-Za-z]{1,2}$`)
+
+// applySearch matches one or two letters or digits only at the start of a word. Elsewhere they form no
+// trigram, so the search would read every trip.
+func applySearch(db *gorm.DB, text string) *gorm.DB {
+	if !shortSearchPattern.MatchString(text) {
+		return db.Where("trips.search_text LIKE lower(?)", database.BuildContainsPattern(text))
+	}
+	prefix := strings.ToLower(text) + "%"
+	return db.Where("trips.search_text LIKE ANY (ARRAY[?, ?, ?, ?])", prefix, "%\n"+prefix, "% "+prefix, "%-"+prefix)
 }
 
 // GetDetails returns any trip.
