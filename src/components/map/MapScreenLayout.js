@@ -59,6 +59,8 @@ export default function MapScreenLayout({
       >
         <ScrollView
           ref={scrollRef}
+          // On a phone, a growing child would stretch the content-sized panel over the map.
+          style={{ flexGrow: isSideBySide ? 1 : 0 }}
           tabIndex={0}
           contentContainerClassName="gap-4 px-5 pb-2 pt-5"
           onLayout={({ nativeEvent }) => setScrollHeight(nativeEvent.layout.height)}
