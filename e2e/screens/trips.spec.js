@@ -106,6 +106,9 @@ test('a trip from assignment to completion', async ({ phone, dispatch }) => {
   await expect(phone.getText('Waiting for GPS')).toBeVisible();
   await skipDrivingTime(phone, 4);
   await phone.driveRoute(trip, { toFraction: 0.6 });
+  // The change of the clock shows at the next tick, and makes the socket reconnect.
+  await expect(phone.getText(/^4:\d\d$/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Connected' })).toBeVisible();
   await captureState(phone, 'active-trip', 'You’re on');
 
   await dragMap(page);
