@@ -97,6 +97,9 @@ test('the live board and trips', async ({ backOffice: page, server, dispatch }) 
   await page.getByRole('radio', { name: 'Dates' }).click();
   await page.getByRole('searchbox').fill('nowhere');
   await captureState(page, 'trips-no-match', 'No trips match');
+  await page.getByLabel('From', { exact: true }).fill('2030-06-03');
+  await page.getByLabel('To', { exact: true }).fill('2030-06-01');
+  await captureState(page, 'trips-reversed-dates', 'The dates are reversed');
 
   await openPath(page, `trips/${completedTrip.id}`);
   await captureState(page, 'trip-completed', 'Assigned to Tom');

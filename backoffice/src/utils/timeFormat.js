@@ -16,10 +16,10 @@ export function createTimeFormat(timeZone, uses24HourClock) {
     return isRepeated ? `${time} ${getAbbreviation(instant)}` : time;
   }
 
-  /** "Tue 12 Jan", with the year when it is not the current one. */
+  /** "Tue 12 Jan" in the current year, otherwise "31 Dec 2026". */
   function formatDate(instant) {
     const date = toZonedDate(instant);
-    return format(date, isSameYear(date, Date.now()) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+    return format(date, isSameYear(date, Date.now()) ? 'EEE d MMM' : 'd MMM yyyy');
   }
 
   const isToday = (instant) => isSameDay(toZonedDate(instant), Date.now());

@@ -20,7 +20,7 @@ test('omits the date only on the operator’s current day', () => {
 });
 
 test('includes a year other than the current one', () => {
-  expect(timeFormat.formatDate('2027-01-01T02:00:00Z')).toBe('Thu 31 Dec 2026');
+  expect(timeFormat.formatDate('2027-01-01T02:00:00Z')).toBe('31 Dec 2026');
 });
 
 test('labels the zone', () => {

@@ -23,7 +23,7 @@ export default function EmptyState({ icon, tone = 'accent', title, message, acti
       </span>
       <div className="max-w-sm">
         <h2 className={isCompact ? 'text-emphasis' : 'text-figure'}>{title}</h2>
-        <p className="mt-1 text-textSecondary">{message}</p>
+        <p className="mt-1 text-balance text-textSecondary">{message}</p>
       </div>
       {action}
     </div>

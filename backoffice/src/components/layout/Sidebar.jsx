@@ -12,6 +12,33 @@ import DispatcherPanel from './DispatcherPanel';
 import OperatorClock from './OperatorClock';
 import SidebarLink from './SidebarLink';
 
+// `countKey` names the field of the attention list that the link's badge shows.
+const SECTIONS = [
+  {
+    to: '/',
+    icon: mapOutline,
+    label: 'Live board',
+    countKey: 'itemCount',
+    countLabel: 'need attention',
+  },
+  { to: '/trips', icon: busOutline, label: 'Trips' },
+  {
+    to: '/drivers',
+    icon: peopleOutline,
+    label: 'Drivers',
+    countKey: 'pendingDriverCount',
+    countLabel: 'awaiting approval',
+  },
+  { to: '/stops', icon: locationOutline, label: 'Stops' },
+  {
+    to: '/tickets',
+    icon: helpBuoyOutline,
+    label: 'Tickets',
+    countKey: 'openTicketCount',
+    countLabel: 'open',
+  },
+];
+
 export default function Sidebar() {
   const { data: attention } = useAttentionPolling();
   return (
@@ -26,29 +53,9 @@ export default function Sidebar() {
         <Brand />
       </div>
       <nav aria-label="Main" className="mt-7 flex flex-1 flex-col gap-1.5">
-        <SidebarLink
-          to="/"
-          icon={mapOutline}
-          label="Live board"
-          count={attention?.itemCount}
-          countLabel="need attention"
-        />
-        <SidebarLink to="/trips" icon={busOutline} label="Trips" />
-        <SidebarLink
-          to="/drivers"
-          icon={peopleOutline}
-          label="Drivers"
-          count={attention?.pendingDriverCount}
-          countLabel="awaiting approval"
-        />
-        <SidebarLink to="/stops" icon={locationOutline} label="Stops" />
-        <SidebarLink
-          to="/tickets"
-          icon={helpBuoyOutline}
-          label="Tickets"
-          count={attention?.openTicketCount}
-          countLabel="open"
-        />
+        {SECTIONS.map(({ countKey, ...section }) => (
+          <SidebarLink key={section.to} count={attention?.[countKey]} {...section} />
+        ))}
       </nav>
       <OperatorClock />
       <DispatcherPanel />
