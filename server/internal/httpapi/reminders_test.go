@@ -113,6 +113,27 @@ func TestPickupOverTwelveHoursAwayGetsNoReminder(t *testing.T) {
 	assert.Empty(t, f.listReminders())
 }
 
+func TestPostponingANearPickupByDaysGetsAReminder(t *testing.T) {
+	t.Parallel()
+	for name, informDriver := range map[string]func(f fleet) error{
+		"known from the app": func(f fleet) error { f.driver.Get("/trips"); return nil },
+		"known from an SMS":  fleet.sendOverdueReminders,
+	} {
+		t.Run(name, func(t *testing.T) {
+			f := startFleet(t)
+			assigned := f.dispatch.AssignNewTrip(f.driver)
+			require.NoError(t, informDriver(f))
+			reminderCount := len(f.listReminders())
+			patch := api.TripPatch{Version: assigned.Version, ScheduledAt: new(assigned.ScheduledAt.AddDate(0, 0, 2))}
+			f.dispatch.Patch(dispatchTripURL(assigned.ID, ""), patch).Expect(http.StatusOK)
+
+			require.NoError(t, f.sendOverdueReminders())
+
+			assert.Len(t, f.listReminders(), reminderCount+1)
+		})
+	}
+}
+
 func TestOneReminderCoversAllOfDriversChanges(t *testing.T) {
 	t.Parallel()
 	f := startFleet(t)

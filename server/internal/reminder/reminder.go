@@ -31,7 +31,8 @@ const acquireLeaseSQL = `
 // A trip that changed again during the send has a new changed_at, and so stays unreported. The rows are
 // locked in the order of their trips, as everywhere else.
 const markRemindedSQL = `
-	UPDATE trip_assignments SET reminder_sent_at = now()
+	UPDATE trip_assignments
+	SET reminder_sent_at = now(), known_scheduled_at = (SELECT scheduled_at FROM trips WHERE id = trip_id)
 	WHERE (driver_id, trip_id) IN (
 		SELECT driver_id, trip_id FROM trip_assignments
 		JOIN json_to_recordset(?) AS reported (trip_id uuid, changed_at timestamptz) USING (trip_id, changed_at)
@@ -59,12 +60,14 @@ type change struct {
 	IsRemoved   bool      `json:"-"`
 }
 
-// SendDue sends one SMS to each driver who has an overdue change near its pickup time.
+// SendDue sends one SMS to each driver who has an overdue change near its pickup time. For a postponed
+// trip that is the earlier time, at which the driver would still arrive.
 func (s *Service) SendDue(ctx context.Context) error {
 	now := database.Now()
 	var driverIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Scopes(scopeUnreportedChanges(now)).
-		Where("trip_assignments.changed_at <= ? AND trips.scheduled_at <= ?", now.Add(-s.Delay), now.Add(pickupWindow)).
+		Where("trip_assignments.changed_at <= ?", now.Add(-s.Delay)).
+		Where("least(trips.scheduled_at, trip_assignments.known_scheduled_at) <= ?", now.Add(pickupWindow)).
 		Group("trip_assignments.driver_id").Order("min(trips.scheduled_at)").
 		Pluck("trip_assignments.driver_id", &driverIDs).Error
 	if err != nil {

@@ -65,7 +65,8 @@ func markUndelivered(tx *gorm.DB, trips ...Trip) error {
 // markDelivered settles all of a driver's undelivered changes. It locks them in the order of their trips.
 func markDelivered(tx *gorm.DB, driverID uuid.UUID) error {
 	err := tx.Exec(`
-		UPDATE trip_assignments SET delivered_at = ?
+		UPDATE trip_assignments
+		SET delivered_at = ?, known_scheduled_at = (SELECT scheduled_at FROM trips WHERE id = trip_id)
 		WHERE (driver_id, trip_id) IN (
 			SELECT driver_id, trip_id FROM trip_assignments
 			WHERE driver_id = ? AND delivered_at IS NULL
