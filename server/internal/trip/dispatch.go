@@ -39,7 +39,11 @@ func (s *Service) Assign(
 		if reflect.DeepEqual(current.DriverID, driverID) {
 			return nil
 		}
-		return changeDriver(tx, actor, current, driverID, nil)
+		reassigned, err := changeDriver(tx, actor, current, driverID, nil)
+		if err != nil {
+			return err
+		}
+		return markUndelivered(tx, current, reassigned)
 	})
 }
 
@@ -104,7 +108,7 @@ func ReleaseUnstarted(tx *gorm.DB, actor Actor, driverID uuid.UUID, reason strin
 		return fmt.Errorf("lock unstarted trips of driver %s: %w", driverID, err)
 	}
 	for _, current := range unstarted {
-		if err := changeDriver(tx, actor, current, nil, &reason); err != nil {
+		if _, err := changeDriver(tx, actor, current, nil, &reason); err != nil {
 			return err
 		}
 	}
@@ -149,8 +153,9 @@ func lockForAssignment(tx *gorm.DB, id uuid.UUID, driverID *uuid.UUID) (Trip, er
 	return current, err
 }
 
-// changeDriver moves a locked trip to another driver or to nobody, and tells both drivers.
-func changeDriver(tx *gorm.DB, actor Actor, before Trip, driverID *uuid.UUID, reason *string) error {
+// changeDriver moves a locked trip to another driver or to nobody, and tells both drivers. It locks no
+// assignment, so that its caller can lock them in the order of their trips.
+func changeDriver(tx *gorm.DB, actor Actor, before Trip, driverID *uuid.UUID, reason *string) (Trip, error) {
 	after := before
 	after.DriverID, after.Status = driverID, StatusAssigned
 	entry := AuditEntry{TripID: before.ID, Actor: actor, Action: ActionAssigned, DriverID: driverID, Reason: reason}
@@ -160,16 +165,13 @@ func changeDriver(tx *gorm.DB, actor Actor, before Trip, driverID *uuid.UUID, re
 	}
 
 	if err := save(tx, &after, event.TripAssigned); err != nil {
-		return err
-	}
-	if err := markUndelivered(tx, before, after); err != nil {
-		return err
+		return Trip{}, err
 	}
 	if before.DriverID != nil {
 		removal := event.Event{Type: event.TripRemoved, DriverID: *before.DriverID, TripID: before.ID}
 		if err := event.Publish(tx, removal); err != nil {
-			return err
+			return Trip{}, err
 		}
 	}
-	return AppendAudit(tx, entry)
+	return after, AppendAudit(tx, entry)
 }
