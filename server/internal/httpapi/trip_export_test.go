@@ -71,7 +71,7 @@ func TestExportKeepsFormulaAsText(t *testing.T) {
 
 	for text, expected := range map[string]string{
 		"=1+1": "'=1+1", "+1": "'+1", "-1": "'-1", "@SUM(A1)": "'@SUM(A1)", "\t=1": "'\t=1",
-		"Gate 4;=1+1": "Gate 4;'=1+1", `A-1, "B"`: `A-1, "B"`,
+		"Gate 4;=1+1": "Gate 4;'=1+1", "Gate 4\n=1+1": "Gate 4\n'=1+1", `A-1, "B"`: `A-1, "B"`,
 	} {
 		arguments := map[string]any{"text": text, "id": id}
 		f.server.Exec(`UPDATE drivers SET name = @text, plate = @text`, arguments)

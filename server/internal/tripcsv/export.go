@@ -19,8 +19,9 @@ var exportHeader = []string{
 	"scheduled_at", "started_at", "completed_at", "time_zone", "duration_s", "distance_m", "trip_id",
 }
 
-// A spreadsheet in a locale with decimal commas also starts a cell after each semicolon.
-var formulaPattern = regexp.MustCompile(`(^|;)([\s"]*[=+\-@])`)
+// A spreadsheet in a locale with decimal commas also starts a cell after each semicolon, and a row after
+// each line break, since it does not see the quotes around a comma-separated cell.
+var formulaPattern = regexp.MustCompile(`(^|[;\r\n])([\s"]*[=+\-@])`)
 
 // Export writes the trips that match filter, by pickup time. It holds one trip in memory at a time, and
 // writes nothing before the query has succeeded.
