@@ -871,7 +871,7 @@ components:
       name: cursor
       in: query
       description: The `nextCursor` of the previous page.
-      schema: { type: string, maxLength: 500 }
+      schema: { type: string, maxLength: 1000 }
     TripStatusFilter:
       name: status
       in: query

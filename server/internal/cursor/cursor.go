@@ -5,6 +5,7 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
+	"strings"
 
 	"amberline/server/internal/apperror"
 )
@@ -18,10 +19,11 @@ func Encode(key any) *string {
 	return new(base64.RawURLEncoding.EncodeToString(keyJSON))
 }
 
-// Decode reads a cursor that Encode returned into key.
+// Decode reads a cursor that Encode returned into key. It refuses the cursor of a key with other fields.
 func Decode(text string, key any) error {
-	keyJSON, err := base64.RawURLEncoding.DecodeString(text)
-	if err != nil || json.Unmarshal(keyJSON, key) != nil {
+	decoder := json.NewDecoder(base64.NewDecoder(base64.RawURLEncoding, strings.NewReader(text)))
+	decoder.DisallowUnknownFields()
+	if decoder.Decode(key) != nil {
 		return apperror.NewFieldError("cursor", "must be the nextCursor of a previous page")
 	}
 	return nil

@@ -4,7 +4,6 @@ package driver
 import (
 	"errors"
 	"fmt"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -12,6 +11,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"amberline/server/internal/apperror"
+	"amberline/server/internal/plaintext"
 )
 
 // Status is the state of a driver's account.
@@ -52,12 +52,12 @@ type Profile struct {
 
 // SetProfile stores the profile in d, with the white space of its texts collapsed.
 func (d *Driver) SetProfile(profile Profile) error {
-	name := strings.Join(strings.Fields(profile.Name), " ")
-	if name == "" {
+	name := plaintext.CollapseSpaces(profile.Name)
+	if plaintext.IsBlank(name) {
 		return apperror.NewFieldError("name", "must not be blank")
 	}
-	plate := strings.Join(strings.Fields(profile.Plate), " ")
-	if plate == "" {
+	plate := plaintext.CollapseSpaces(profile.Plate)
+	if plaintext.IsBlank(plate) {
 		return apperror.NewFieldError("plate", "must not be blank")
 	}
 	d.Name, d.Plate, d.Seats = name, plate, profile.Seats

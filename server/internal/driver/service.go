@@ -63,8 +63,9 @@ func (s *Service) List(ctx context.Context, filter Filter, pageCursor *string) (
 		query = query.Where("status = ?", filter.Status)
 	}
 	if text := strings.TrimSpace(filter.Query); text != "" {
+		// A text of only separators would leave the pattern that matches every phone number.
 		query = query.Where(
-			`name ILIKE @pattern OR plate ILIKE @pattern OR phone LIKE translate(@pattern, ' -().', '')`,
+			`name ILIKE @pattern OR plate ILIKE @pattern OR phone LIKE nullif(translate(@pattern, ' -().', ''), '%%')`,
 			sql.Named("pattern", database.BuildContainsPattern(text)))
 	}
 	if pageCursor != nil {

@@ -94,6 +94,17 @@ func TestNULInsideACursorIsAClientError(t *testing.T) {
 	dispatch.Get("/dispatch/drivers?cursor=" + *cursor.Encode(map[string]string{"Name": "\x00"})).Expect(http.StatusBadRequest)
 }
 
+func TestCursorOfAnotherListIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	dispatch := server.NewDispatcher()
+	insertTwoPagesOfDrivers(server)
+	driversCursor := *listDrivers(dispatch, "").NextCursor
+
+	dispatch.Get("/dispatch/trips?cursor=" + driversCursor).ExpectFieldError("cursor")
+	dispatch.Get("/dispatch/tickets?cursor=" + driversCursor).ExpectFieldError("cursor")
+}
+
 func TestUnknownEnumValueNamesItsField(t *testing.T) {
 	t.Parallel()
 	f := startFleet(t)

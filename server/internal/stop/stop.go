@@ -13,6 +13,7 @@ import (
 
 	"amberline/server/internal/apperror"
 	"amberline/server/internal/database"
+	"amberline/server/internal/plaintext"
 )
 
 var errNotFound = apperror.New(apperror.NotFound, "This stop does not exist.")
@@ -34,7 +35,7 @@ type SavedStop struct {
 // punctuation and Unicode composition.
 func ToLabelKey(label string) string {
 	folded := cases.Fold().String(norm.NFKC.String(punctuationNormalizer.Replace(label)))
-	return strings.Join(strings.Fields(folded), " ")
+	return plaintext.CollapseSpaces(folded)
 }
 
 // Service manages saved stops.
@@ -99,10 +100,10 @@ func (s *SavedStop) normalize() error {
 	s.Label = strings.TrimSpace(s.Label)
 	s.LabelKey = ToLabelKey(s.Label)
 	s.Address = strings.TrimSpace(s.Address)
-	if s.Label == "" {
+	if plaintext.IsBlank(s.Label) {
 		return apperror.NewFieldError("label", "must not be blank")
 	}
-	if s.Address == "" {
+	if plaintext.IsBlank(s.Address) {
 		return apperror.NewFieldError("address", "must not be blank")
 	}
 	return nil

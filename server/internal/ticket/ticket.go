@@ -18,6 +18,7 @@ import (
 	"amberline/server/internal/database"
 	"amberline/server/internal/driver"
 	"amberline/server/internal/objectstore"
+	"amberline/server/internal/plaintext"
 	"amberline/server/internal/trip"
 )
 
@@ -73,9 +74,9 @@ func NewService(db *gorm.DB, objectStore objectstore.Store) *Service {
 func (s *Service) Create(ctx context.Context, ticket Ticket) (Details, error) {
 	ticket.Status = StatusOpen
 	ticket.CreatedAt = database.Now()
-	ticket.Subject = strings.Join(strings.Fields(ticket.Subject), " ")
+	ticket.Subject = plaintext.CollapseSpaces(ticket.Subject)
 	ticket.Message = strings.TrimSpace(ticket.Message)
-	if ticket.Subject == "" {
+	if plaintext.IsBlank(ticket.Subject) {
 		return Details{}, apperror.NewFieldError("subject", "must not be blank")
 	}
 	if utf8.RuneCountInString(ticket.Message) < minMessageLength {

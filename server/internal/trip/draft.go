@@ -10,6 +10,7 @@ import (
 	"amberline/server/internal/apperror"
 	"amberline/server/internal/database"
 	"amberline/server/internal/location"
+	"amberline/server/internal/plaintext"
 )
 
 const (
@@ -77,9 +78,9 @@ func (t *Trip) validate() error {
 	case t.ScheduledAt.Year() < minScheduledYear || t.ScheduledAt.Year() > maxScheduledYear:
 		return apperror.NewFieldError("scheduledAt",
 			fmt.Sprintf("must be in the years %d to %d", minScheduledYear, maxScheduledYear))
-	case t.Pickup.Address == "":
+	case plaintext.IsBlank(t.Pickup.Address):
 		return apperror.NewFieldError("pickup.address", "must not be blank")
-	case t.Dropoff.Address == "":
+	case plaintext.IsBlank(t.Dropoff.Address):
 		return apperror.NewFieldError("dropoff.address", "must not be blank")
 	case t.PlannedPolyline != nil && !location.IsValidPolyline(*t.PlannedPolyline):
 		return apperror.NewFieldError("plannedPolyline", "must be an encoded polyline of precision 5")
@@ -89,7 +90,7 @@ func (t *Trip) validate() error {
 
 // trimOptional returns nil for a blank text.
 func trimOptional(text *string) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
+	if text == nil || plaintext.IsBlank(*text) {
 		return nil
 	}
 	return new(strings.TrimSpace(*text))

@@ -10,6 +10,7 @@ import (
 	"unicode/utf8"
 
 	"amberline/server/internal/driver"
+	"amberline/server/internal/plaintext"
 	"amberline/server/internal/trip"
 )
 
@@ -110,8 +111,8 @@ func (p *rowParser) parseScheduledAt() time.Time {
 }
 
 func (p *rowParser) parseStop(column string) trip.Stop {
-	name := strings.Join(strings.Fields(p.parseText(column, maxAddressLength)), " ")
-	if name == "" {
+	name := plaintext.CollapseSpaces(p.parseText(column, maxAddressLength))
+	if plaintext.IsBlank(name) {
 		p.addError(column, CodeInvalidValue, "Enter the name of a saved stop, or an address.")
 		return trip.Stop{}
 	}
