@@ -2,6 +2,9 @@
 package auth
 
 import (
+	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -43,6 +46,19 @@ func EnsureIdentity(db *gorm.DB, phoneNumber string) (uuid.UUID, error) {
 		return uuid.Nil, fmt.Errorf("upsert identity: %w", err)
 	}
 	return authUID, nil
+}
+
+// GetPhone returns the verified number of a session.
+func (s *Service) GetPhone(ctx context.Context, session Session) (string, error) {
+	var phoneNumber string
+	err := s.db.WithContext(ctx).Raw(`SELECT phone FROM identities WHERE id = ?`, session.AuthUID).Row().Scan(&phoneNumber)
+	if errors.Is(err, sql.ErrNoRows) {
+		return "", errUnauthorized
+	}
+	if err != nil {
+		return "", fmt.Errorf("load identity %s: %w", session.AuthUID, err)
+	}
+	return phoneNumber, nil
 }
 
 // EraseIdentity deletes a phone number with its session. No driver may refer to it any more.

@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm"
 
 	"amberline/server/internal/apperror"
+	"amberline/server/internal/database"
 	"amberline/server/internal/driver"
 	"amberline/server/internal/event"
 )
@@ -26,7 +27,6 @@ var tokenParser = jwt.NewParser(jwt.WithValidMethods([]string{jwt.SigningMethodH
 type Session struct {
 	ID      uuid.UUID
 	AuthUID uuid.UUID
-	Phone   string
 	// Driver is nil before registration.
 	Driver *driver.Driver
 }
@@ -114,10 +114,9 @@ func replaceSession(tx *gorm.DB, phoneNumber string) (Session, error) {
 }
 
 const loadSessionSQL = `
-	SELECT identities.id, identities.phone, drivers.id, drivers.name, drivers.plate, drivers.seats,
+	SELECT driver_sessions.auth_uid, drivers.id, drivers.phone, drivers.name, drivers.plate, drivers.seats,
 		drivers.status, drivers.created_at
 	FROM driver_sessions
-	JOIN identities ON identities.id = driver_sessions.auth_uid
 	LEFT JOIN drivers ON drivers.auth_uid = driver_sessions.auth_uid
 	WHERE driver_sessions.id = $1 AND driver_sessions.expires_at > now()`
 
@@ -125,13 +124,13 @@ const loadSessionSQL = `
 func loadSession(db *gorm.DB, id uuid.UUID) (Session, error) {
 	session := Session{ID: id}
 	var (
-		driverID            uuid.NullUUID
-		name, plate, status sql.NullString
-		seats               sql.Null[int]
-		createdAt           sql.NullTime
+		driverID                         uuid.NullUUID
+		phoneNumber, name, plate, status sql.NullString
+		seats                            sql.Null[int]
+		createdAt                        sql.NullTime
 	)
-	err := db.Statement.ConnPool.QueryRowContext(db.Statement.Context, loadSessionSQL, id).
-		Scan(&session.AuthUID, &session.Phone, &driverID, &name, &plate, &seats, &status, &createdAt)
+	err := db.Statement.ConnPool.QueryRowContext(db.Statement.Context, loadSessionSQL, database.EncodeUUID(id)).
+		Scan(&session.AuthUID, &driverID, &phoneNumber, &name, &plate, &seats, &status, &createdAt)
 	switch {
 	case errors.Is(err, sql.ErrNoRows):
 		return Session{}, errUnauthorized
@@ -145,7 +144,7 @@ func loadSession(db *gorm.DB, id uuid.UUID) (Session, error) {
 	session.Driver = &driver.Driver{
 		ID:        driverID.UUID,
 		AuthUID:   &session.AuthUID,
-		Phone:     session.Phone,
+		Phone:     phoneNumber.String,
 		Name:      name.String,
 		Plate:     plate.String,
 		Seats:     seats.V,

@@ -8,6 +8,7 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -82,6 +83,12 @@ func Now() time.Time {
 // NormalizeTime returns a time as PostgreSQL will return it: in UTC, with microsecond precision.
 func NormalizeTime(value time.Time) time.Time {
 	return value.UTC().Truncate(time.Microsecond)
+}
+
+// EncodeUUID returns id as a parameter that pgx sends directly. A uuid.UUID is first formatted as text and
+// parsed again, which shows in the profile of a statement that runs for every request.
+func EncodeUUID(id uuid.UUID) pgtype.UUID {
+	return pgtype.UUID{Bytes: id, Valid: true}
 }
 
 var likeEscaper = strings.NewReplacer(`\`, `\\`, `%`, `\%`, `_`, `\_`)

@@ -22,8 +22,13 @@ func (h *Handlers) RegisterDriver(c *gin.Context) {
 		return
 	}
 	session := getSession(c)
+	phoneNumber, err := h.Auth.GetPhone(c.Request.Context(), session)
+	if err != nil {
+		respondError(c, err)
+		return
+	}
 	profile := driver.Profile{Name: body.Name, Plate: body.Plate, Seats: body.Seats}
-	registered, err := h.Drivers.Register(c.Request.Context(), session.AuthUID, session.Phone, profile)
+	registered, err := h.Drivers.Register(c.Request.Context(), session.AuthUID, phoneNumber, profile)
 	if err != nil {
 		respondError(c, err)
 		return

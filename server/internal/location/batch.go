@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"amberline/server/internal/database"
 )
 
 const (
@@ -77,8 +79,8 @@ const insertBatchSQL = `
 		ON CONFLICT DO NOTHING
 		RETURNING corrected_at
 	)
-	SELECT (SELECT count(*) FROM accepted), (SELECT count(*) FROM stored), (SELECT max(corrected_at) FROM stored)
-	FROM trip`
+	SELECT (SELECT count(*) FROM accepted), totals.*
+	FROM trip, (SELECT count(*), max(corrected_at) FROM stored) AS totals`
 
 // InsertDuringTrip stores a batch in one statement, or returns ErrNotInProgress.
 func InsertDuringTrip(db *gorm.DB, batch Batch) (BatchResult, error) {
@@ -115,7 +117,7 @@ func insertBatch(db *gorm.DB, batch Batch, allowsAnyState bool) (BatchResult, er
 	var acceptedCount int
 	// GORM's builder would expand each slice into a list, where the statement needs arrays.
 	err := db.Statement.ConnPool.QueryRowContext(db.Statement.Context, insertBatchSQL,
-		batch.TripID, batch.DriverID, allowsAnyState, clockTolerance,
+		database.EncodeUUID(batch.TripID), database.EncodeUUID(batch.DriverID), allowsAnyState, clockTolerance,
 		recordedTimes, correctedTimes, lats, lngs, accuracies, speeds, headings,
 	).Scan(&acceptedCount, &result.StoredCount, &result.NewestStoredAt)
 	if errors.Is(err, sql.ErrNoRows) {
