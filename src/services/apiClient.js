@@ -1,10 +1,9 @@
 import { create as createAxios } from 'axios';
 
-import { ApiError, createResponseError, toApiError } from './apiError';
+import { ApiError, createResponseError, isSessionError, toApiError } from './apiError';
 
 // Android ends a background task after 15 s.
 const DEFAULT_TIMEOUT_MS = 8000;
-const SESSION_ERROR_CODES = ['unauthorized', 'driver_suspended'];
 
 function isExpectedResponse({ status, data }, responseField) {
   if (!responseField) return status === 204;
@@ -37,7 +36,7 @@ export function createApiClient({ apiUrl, httpAdapter, getToken, onSessionError 
     if (isExpectedResponse(response, responseField)) return response.data;
 
     const error = createResponseError(response);
-    if (token && SESSION_ERROR_CODES.includes(error.code)) await onSessionError(error, token);
+    if (token && isSessionError(error)) await onSessionError(error, token);
     throw error;
   };
 }

@@ -1,4 +1,5 @@
 const REJECTION_STATUSES = [400, 404, 409];
+const SESSION_ERROR_CODES = ['unauthorized', 'driver_suspended'];
 
 /**
  * A failed API call. `code` is the API's error code, or `network` for a timeout, no connection,
@@ -44,6 +45,11 @@ export function toApiError({ response, message }) {
 /** Returns whether the API itself refused the request, so that repeating it cannot succeed. */
 export function isRejection(error) {
   return error.code !== 'network' && REJECTION_STATUSES.includes(error.status);
+}
+
+/** Returns whether the API no longer accepts the request's token. */
+export function isSessionError(error) {
+  return SESSION_ERROR_CODES.includes(error.code);
 }
 
 /** Drops an ApiError and rethrows any other, for a call that a later event repeats anyway. */

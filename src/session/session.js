@@ -1,15 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { ignoreApiError } from '../services/apiError';
+import { ignoreApiError, isSessionError } from '../services/apiError';
 import { isDue } from '../utils/deadline';
 import { PreconditionError } from '../utils/preconditionError';
 import { reuseIfEqual, updateStore } from '../utils/updateStore';
+import { startLockTimeout } from './lockTimeout';
 import { createPinHash, isMatchingPin } from './pinHash';
 import { createSessionRecord } from './sessionRecord';
 
 const MAX_PIN_TRIES = 5;
-const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 const TOKEN_RENEWAL_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 function getStatus({ token, driver, pin }, isUnlocked) {
@@ -31,7 +31,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
   const pinMutex = new Mutex();
   let isUnlocked = false;
   let isRevoking = false;
-  let lockAt = null;
+  let lockTimeout = null;
 
   function publish(changes) {
     const { driver, pin } = record.read();
@@ -79,6 +79,15 @@ export function createSession({ api, secureStore, random, crashReporter }) {
       await endSession(signOutReason);
     } finally {
       isRevoking = false;
+    }
+  }
+
+  /** A session that the server has already ended, as after a lost response, counts as revoked. */
+  async function revokeToken() {
+    try {
+      await api.auth.revokeToken();
+    } catch (error) {
+      if (!isSessionError(error)) throw error;
     }
   }
 
@@ -131,7 +140,8 @@ export function createSession({ api, secureStore, random, crashReporter }) {
       throw new PreconditionError('locked', `Cannot set a PIN while the status is ${status}`);
     }
     await record.save({ pin: { ...pinHash, driverId: driver.id, failedTryCount: 0 } });
-    isUnlocked = true;
+    // The app may have locked or signed out during the write.
+    if (store.getState().status === 'pinSetup') isUnlocked = true;
     publish();
   }
 
@@ -162,8 +172,8 @@ export function createSession({ api, secureStore, random, crashReporter }) {
 
   function handleForegroundChange(isForeground) {
     if (!isForeground) {
-      lockAt = Date.now() + LOCK_TIMEOUT_MS;
-    } else if (isUnlocked && isDue(lockAt, LOCK_TIMEOUT_MS)) {
+      lockTimeout = startLockTimeout();
+    } else if (isUnlocked && lockTimeout?.hasExpired()) {
       isUnlocked = false;
       publish();
     }
@@ -182,7 +192,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
     verifyPin,
     unlock,
     signOut,
-    forgetPin: () => revokeSession(api.auth.revokeToken, null),
+    forgetPin: () => revokeSession(revokeToken, null),
     deleteAccount: () => revokeSession(api.drivers.deleteCurrentDriver, 'accountDeleted'),
     handleSessionError,
     handleForegroundChange,

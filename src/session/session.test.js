@@ -1,5 +1,11 @@
 import { KEYCHAIN_PREFIX } from '../../dev/standIns/simulatedStorage';
-import { advanceClock, drive, setForeground, setNetworkConnected } from '../../test/drive';
+import {
+  advanceClock,
+  advanceTime,
+  drive,
+  setForeground,
+  setNetworkConnected,
+} from '../../test/drive';
 import { faults } from '../../test/inMemoryServer';
 import { PIN, startApp, startAppOnTrip, waitUntilIdle } from '../../test/startApp';
 import { SESSION_KEY } from '../storage/keychain';
@@ -157,6 +163,17 @@ describe('the PIN', () => {
     expect(getSession(app).status).toBe('locked');
   });
 
+  test('"Forgot PIN" can be repeated after its response was lost', async () => {
+    const app = await startApp({ status: 'locked' });
+    app.server.intercept('logoutDriver', faults.lostResponse, 1);
+    app.server.intercept('getCurrentDriver', faults.unreachable);
+    await expect(app.services.session.forgetPin()).rejects.toMatchObject({ code: 'network' });
+
+    await app.services.session.forgetPin();
+
+    expect(getSession(app).status).toBe('signedOut');
+  });
+
   test('"Forgot PIN" leads through a new code to PIN setup', async () => {
     const app = await startApp({ status: 'locked' });
 
@@ -180,6 +197,32 @@ describe('the lock', () => {
     await setForeground(app, true);
 
     expect(getSession(app).status).toBe(status);
+  });
+
+  test('setting the clock back to the time of leaving does not avoid it', async () => {
+    const app = await startApp();
+    await setForeground(app, false);
+    await advanceTime(10 * MINUTE_MS);
+    advanceClock(-9 * MINUTE_MS);
+
+    await setForeground(app, true);
+
+    expect(getSession(app).status).toBe('locked');
+  });
+
+  test('a PIN change that is stored after the timeout does not unlock it', async () => {
+    const app = await startApp();
+    const { setItem } = app.adapters.secureStore;
+    jest.spyOn(app.adapters.secureStore, 'setItem').mockImplementationOnce(async (key, value) => {
+      await setForeground(app, false);
+      advanceClock(5 * MINUTE_MS);
+      await setForeground(app, true);
+      await setItem(key, value);
+    });
+
+    await app.services.session.setPin('1357');
+
+    expect(getSession(app).status).toBe('locked');
   });
 
   test('it does not stop tracking or uploads', async () => {
