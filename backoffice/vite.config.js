@@ -1,12 +1,8 @@
-import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
-import { defineConfig, runnerImport } from 'vite';
+import { defineConfig } from 'vite';
 
-// Vite loads it, because the app's tokens are ES modules in a package that Node reads as CommonJS.
-const { module: tailwindConfig } = await runnerImport(
-  fileURLToPath(new URL('tailwind.config.js', import.meta.url)),
-);
+import tailwindConfig from './tailwind.config.js';
 
 // The Host header is kept, so that the server sees the requests as same-origin.
 const apiProxy = { target: process.env.API_PROXY_TARGET ?? 'http://127.0.0.1:8080' };
@@ -14,7 +10,7 @@ const apiProxy = { target: process.env.API_PROXY_TARGET ?? 'http://127.0.0.1:808
 export default defineConfig({
   base: '/backoffice/',
   plugins: [react()],
-  css: { postcss: { plugins: [tailwindcss(tailwindConfig.default)] } },
+  css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } },
   server: {
     host: '127.0.0.1',
     port: 5173,

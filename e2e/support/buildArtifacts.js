@@ -4,7 +4,6 @@ import { backOfficeDirectory, previewDirectory, repositoryRoot, serverBinaryPath
 
 const buildCommands = {
   server: ['go', '-C', 'server', 'build', '-o', serverBinaryPath, './dev'],
-  // A development bundle keeps React's warnings, which fail a test.
   preview: [
     'npx',
     'expo',
@@ -35,7 +34,8 @@ export default function buildArtifacts() {
     const [command, ...commandArguments] = buildCommands[name];
     execFileSync(command, commandArguments, {
       cwd: repositoryRoot,
-      env: { ...process.env, EXPO_OFFLINE: '1' },
+      // Development bundles keep React's warnings, which fail a test.
+      env: { ...process.env, EXPO_OFFLINE: '1', NODE_ENV: 'development' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
   }
