@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createServerConfig } from './config/serverConfig';
 import { createSettings } from './config/settings';
+import { createTrackingRefusedAlert } from './services/alertMessages';
 import { createAlerts } from './services/alerts';
 import { createConnectionStatus } from './services/connectionStatus';
 import { createApi } from './services/createApi';
@@ -39,6 +40,7 @@ export function createServices({ adapters, apiUrl }) {
     crashReporter,
     isForeground,
     getSamplingRule: getCurrentSamplingRule,
+    onStartRefused: (tripId) => alerts.showAlert(createTrackingRefusedAlert(tripId)),
   });
 
   function isForeground() {
@@ -92,6 +94,7 @@ export function createServices({ adapters, apiUrl }) {
 
   return {
     ready: lifecycle.ready,
+    startup: { store: lifecycle.store, retry: lifecycle.reconcile },
     session: createAccountActions({ session, lifecycle, tripStore, storage, settings }),
     trips: createTripActions({
       store: tripStore,
@@ -107,7 +110,7 @@ export function createServices({ adapters, apiUrl }) {
     settings: { store: settings.store, setDistanceUnit: settings.setDistanceUnit },
     alerts: {
       store: alerts.store,
-      subscribe: alerts.subscribe,
+      takePendingAlerts: alerts.takePendingAlerts,
       clearTripIdToOpen: alerts.clearTripIdToOpen,
     },
     readiness,

@@ -63,7 +63,9 @@ export async function startApp({
       app.adapters = adapters;
       app.controls = controls;
       app.services = createServices({ adapters, apiUrl: 'https://api.example.com' });
-      app.services.alerts.subscribe((alert) => app.alerts.push(alert));
+      app.services.alerts.store.subscribe(({ pendingAlerts }, previous) =>
+        app.alerts.push(...pendingAlerts.slice(previous.pendingAlerts.length)),
+      );
       await waitUntilIdle();
     },
 

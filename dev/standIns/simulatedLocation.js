@@ -61,6 +61,7 @@ export function createSimulatedLocation({ store, simulatedProcess, platform }) {
     ...simulatedProcess.toNativeModule({
       getState,
       requestPermissions,
+      hasStartedUpdates: () => store.getState().isTracking,
       startUpdates,
       stopUpdates: () => store.setState({ isTracking: false }),
     }),

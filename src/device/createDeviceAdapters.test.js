@@ -68,6 +68,14 @@ test('only a definite "not connected" is offline', () => {
   expect(listener.mock.calls).toEqual([[true], [false], [true]]);
 });
 
+test('the network state is read again on return to the foreground', () => {
+  adapters.network.subscribe(() => {});
+
+  AppState.addEventListener.mock.lastCall[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
 test('a system prompt over the app is not the background', () => {
   const listener = jest.fn();
   adapters.appState.subscribe(listener);

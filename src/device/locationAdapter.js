@@ -40,6 +40,10 @@ function toFix({ timestamp, coords: { latitude, longitude, accuracy, speed, head
   };
 }
 
+function hasStartedUpdates() {
+  return Location.hasStartedLocationUpdatesAsync(TASK_NAME);
+}
+
 export const locationAdapter = {
   /** Must run at module scope: an event for an undefined task unregisters that task. */
   defineTask(handleFixes) {
@@ -71,11 +75,11 @@ export const locationAdapter = {
     await Location.requestBackgroundPermissionsAsync();
   },
 
+  hasStartedUpdates,
+
   startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, UPDATE_OPTIONS),
 
   async stopUpdates() {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
-      await Location.stopLocationUpdatesAsync(TASK_NAME);
-    }
+    if (await hasStartedUpdates()) await Location.stopLocationUpdatesAsync(TASK_NAME);
   },
 };

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export function createNetworkAdapter(apiUrl) {
   return {
@@ -8,6 +9,10 @@ export function createNetworkAdapter(apiUrl) {
       NetInfo.configure({ reachabilityUrl: `${apiUrl}/healthz` });
       // `isConnected` is null while unknown, and the app should try the network then.
       NetInfo.addEventListener((state) => listener(state.isConnected !== false));
+      // iOS reports no change that happens while the app is in the background.
+      AppState.addEventListener('change', (state) => {
+        if (state === 'active') NetInfo.refresh();
+      });
     },
   };
 }

@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { COMPLETION_STALLED_TITLE } from '../services/alertMessages';
 import { removeToast, showToast } from '../utils/toasts';
 import useOpenTripById from './useOpenTripById';
 import useServiceStore from './useServiceStore';
@@ -24,14 +25,15 @@ export default function useAlertToasts() {
   const { alerts, trips } = useServices();
   const { isUnlocked, status } = useSession();
   const openTrip = useOpenTripById();
-  const deferredAlertsRef = useRef([]);
+  const pendingAlerts = useServiceStore('alerts', (state) => state.pendingAlerts);
   const hasStalledCompletion = useServiceStore('trips', (state) =>
     state.trips.some((trip) => trip.syncState === 'stalled'),
   );
 
   useEffect(() => {
-    function showAlert({ kind, title, body, tripId }) {
-      if (kind === 'completionStalled') return;
+    if (!isUnlocked || pendingAlerts.length === 0) return;
+    for (const { kind, title, body, tripId } of alerts.takePendingAlerts()) {
+      if (kind === 'completionStalled') continue;
       showToast({
         title,
         body,
@@ -40,18 +42,14 @@ export default function useAlertToasts() {
         ...STYLES_BY_KIND[kind],
       });
     }
-
-    if (!isUnlocked) return alerts.subscribe((alert) => deferredAlertsRef.current.push(alert));
-    deferredAlertsRef.current.splice(0).forEach(showAlert);
-    return alerts.subscribe(showAlert);
-  }, [alerts, isUnlocked, openTrip]);
+  }, [alerts, isUnlocked, openTrip, pendingAlerts]);
 
   // Derived from the trips instead of the alert, so that it also appears after a restart.
   useEffect(() => {
     if (!isUnlocked || !hasStalledCompletion) return undefined;
     showToast({
       id: STALLED_TOAST_ID,
-      title: 'Completion not synced – tap to retry',
+      title: COMPLETION_STALLED_TITLE,
       tone: 'danger',
       icon: 'cloud-offline',
       durationMs: ALERT_DURATION_MS,
@@ -61,8 +59,6 @@ export default function useAlertToasts() {
   }, [hasStalledCompletion, isUnlocked, trips]);
 
   useEffect(() => {
-    if (status !== 'signedOut') return;
-    deferredAlertsRef.current = [];
-    removeToast();
+    if (status === 'signedOut') removeToast();
   }, [status]);
 }

@@ -25,6 +25,12 @@ async function lockApp({ controls }) {
   await runAndSettle(() => controls.setForeground(true));
 }
 
+async function signInSecondDriver(app) {
+  const driver = app.server.addDriver(buildDriver({ phone: '+14155550177' }));
+  await runAndSettle(() => app.signIn(driver));
+  await runAndSettle(() => app.services.session.setPin(PIN));
+}
+
 describe('the PIN lock', () => {
   afterEach(() => jest.restoreAllMocks());
 
@@ -80,6 +86,14 @@ describe('alerts', () => {
     await pressButton('Dismiss');
 
     expect(screen.queryByText('New trip assigned')).toBeNull();
+  });
+
+  it('wait for the screens to mount', async () => {
+    const app = await startApp();
+    await app.assignTrip();
+    await mountApp(app);
+
+    expect(screen.getByText('New trip assigned')).toBeOnTheScreen();
   });
 
   it('wait for the unlock', async () => {
@@ -165,6 +179,15 @@ describe('sign-out', () => {
     expect(screen.queryByText('New trip assigned')).toBeNull();
   });
 
+  it('leaves no deferred alert for the next driver', async () => {
+    const app = await renderApp({ status: 'locked' });
+    await runAndSettle(() => app.assignTrip());
+    await runAndSettle(() => app.services.session.forgetPin());
+    await signInSecondDriver(app);
+
+    expect(screen.queryByText('New trip assigned')).toBeNull();
+  });
+
   it('leaves no History for the next driver', async () => {
     const completedAt = new Date().toISOString();
     const app = await renderApp({
@@ -174,10 +197,7 @@ describe('sign-out', () => {
     expect(screen.getByTestId('history-row')).toBeVisible();
     await runAndSettle(() => app.services.session.signOut());
     app.server.intercept('getHistory', faults.noResponse);
-    await runAndSettle(() =>
-      app.signIn(app.server.addDriver(buildDriver({ phone: '+14155550177' }))),
-    );
-    await runAndSettle(() => app.services.session.setPin(PIN));
+    await signInSecondDriver(app);
     await openTab('History');
 
     expect(screen.queryByTestId('history-row')).toBeNull();

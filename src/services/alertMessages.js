@@ -1,6 +1,7 @@
 import { format, isSameDay } from 'date-fns';
 
 import { formatClockTime } from '../utils/formatTime';
+import { getStopName } from '../utils/tripSelectors';
 
 const MAX_ALERTS_PER_KIND = 3;
 const GROUP_TITLES = {
@@ -17,8 +18,15 @@ export const APPROVED_ALERT = {
   tripId: null,
 };
 
-function getStopName(stop) {
-  return stop.label || stop.address;
+export const COMPLETION_STALLED_TITLE = 'Completion not synced – tap to retry';
+
+export function createTrackingRefusedAlert(tripId) {
+  return {
+    kind: 'trackingRefused',
+    title: 'Your trip isn’t being tracked',
+    body: 'Open Amberline to start tracking.',
+    tripId,
+  };
 }
 
 function formatPickupTime(trip, uses24HourClock) {
@@ -58,7 +66,7 @@ function describeChange({ kind, trip, changedFields }, uses24HourClock) {
     case 'rejected':
       return { title: 'Trip update not accepted', body: `${summary}. Contact dispatch.` };
     case 'completionStalled':
-      return { title: 'Completion not synced – tap to retry', body: summary };
+      return { title: COMPLETION_STALLED_TITLE, body: summary };
     default:
       throw new Error(`Unknown change kind "${kind}"`);
   }

@@ -1,23 +1,30 @@
-import mitt from 'mitt';
 import { createStore } from 'zustand/vanilla';
 
 import { createAlertMessages } from './alertMessages';
 
-/** Delivers alerts: to subscribers in the foreground, and as notifications in the background. */
+const EMPTY_STATE = { pendingAlerts: [], tripIdToOpen: null };
+
+/**
+ * Delivers alerts. In the background an alert is a notification. In the foreground it waits in
+ * `pendingAlerts`, because the screens may be locked or not mounted yet.
+ */
 export function createAlerts({ notifications, locale, crashReporter, isForeground }) {
-  const store = createStore(() => ({ tripIdToOpen: null }));
-  const emitter = mitt();
+  const store = createStore(() => EMPTY_STATE);
 
   notifications.onPress((tripId) => store.setState({ tripIdToOpen: tripId }));
 
-  function subscribe(listener) {
-    emitter.on('alert', listener);
-    return () => emitter.off('alert', listener);
+  function takePendingAlerts() {
+    const { pendingAlerts } = store.getState();
+    store.setState({ pendingAlerts: [] });
+    return pendingAlerts;
   }
 
   async function showAlert(alert) {
-    if (isForeground()) emitter.emit('alert', alert);
-    else await notifications.showAlert(alert).catch(crashReporter.recordError);
+    if (isForeground()) {
+      store.setState(({ pendingAlerts }) => ({ pendingAlerts: [...pendingAlerts, alert] }));
+    } else {
+      await notifications.showAlert(alert).catch(crashReporter.recordError);
+    }
   }
 
   async function showTripChanges(changes) {
@@ -32,9 +39,9 @@ export function createAlerts({ notifications, locale, crashReporter, isForegroun
   }
 
   async function clearAll() {
-    clearTripIdToOpen();
+    store.setState(EMPTY_STATE);
     await notifications.cancelAll().catch(crashReporter.recordError);
   }
 
-  return { store, subscribe, clearTripIdToOpen, showAlert, showTripChanges, clearAll };
+  return { store, takePendingAlerts, clearTripIdToOpen, showAlert, showTripChanges, clearAll };
 }

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
 
 import { clearKeychainAfterReinstall } from '../storage/keychain';
 import { createDeadline } from '../utils/deadline';
+import { updateStore } from '../utils/updateStore';
 import { eraseTripCaches } from './tripCache';
 
 const LOAD_RETRY_DELAY_MS = 2000;
@@ -19,10 +21,10 @@ export function createDriverLifecycle({
   onOpened,
   onClosed,
 }) {
+  const store = createStore(() => ({ hasFailed: false }));
   const mutex = new Mutex();
   const retryDeadline = createDeadline(adapters.timers, reconcile);
   let isLoaded = false;
-  let hasReportedError = false;
   // Undefined until the first reconciliation, which must also clean up after an earlier process.
   let openDriverId;
   let driverSync = null;
@@ -50,7 +52,7 @@ export function createDriverLifecycle({
     }
     if (driverId) driverSync = await openSync(driverId);
     openDriverId = driverId;
-    if (driverSync) onOpened(driverSync);
+    if (driverSync) onOpened();
   }
 
   /** Resolves to whether the state is loaded and matches the session. It never rejects. */
@@ -60,16 +62,17 @@ export function createDriverLifecycle({
         if (!isLoaded) await load();
         const driverId = session.store.getState().driver?.id ?? null;
         if (driverId !== openDriverId) await switchDriver(driverId);
+        updateStore(store, { hasFailed: false });
         resolveReady();
         return true;
       } catch (error) {
-        if (!hasReportedError) adapters.crashReporter.recordError(error);
-        hasReportedError = true;
+        if (!store.getState().hasFailed) adapters.crashReporter.recordError(error);
+        updateStore(store, { hasFailed: true });
         retryDeadline.set(LOAD_RETRY_DELAY_MS);
         return false;
       }
     });
   }
 
-  return { ready, reconcile, getDriverSync: () => driverSync };
+  return { store, ready, reconcile, getDriverSync: () => driverSync };
 }

@@ -159,7 +159,6 @@ export async function openDriverSync({
   refreshWaitingState();
 
   return {
-    driverId,
     worker,
     points: queue.points,
     addTransition,

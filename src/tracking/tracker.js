@@ -25,6 +25,7 @@ export function createTracker({
   crashReporter,
   isForeground,
   getSamplingRule,
+  onStartRefused,
 }) {
   const store = createStore(() => IDLE_STATE);
   const lookUpAddress = createAddressLookup(api.geocode);
@@ -52,14 +53,24 @@ export function createTracker({
     });
   }
 
-  async function applyLocationUpdates() {
-    if (!recorder) {
-      await location.stopUpdates();
-      await notifications.hideTracking();
-    } else if (isForeground()) {
-      // Android refuses to start the service from the background.
+  async function startLocationUpdates(tripId) {
+    try {
       await location.startUpdates();
       await notifications.showTracking();
+    } catch (error) {
+      if (isForeground()) throw error;
+      // Android refuses to start the service from the background.
+      await onStartRefused(tripId);
+    }
+  }
+
+  async function applyLocationUpdates() {
+    const tripId = recorder?.tripId;
+    if (!tripId) {
+      await location.stopUpdates();
+      await notifications.hideTracking();
+    } else if (isForeground() || !(await location.hasStartedUpdates())) {
+      await startLocationUpdates(tripId);
     }
   }
 
@@ -70,7 +81,9 @@ export function createTracker({
 
   /** Sets the trip in progress, or none. `isResumed` means that it began before this process. */
   function setTrip(trip) {
-    recorder = trip && createTripRecorder(trip.tripId, trip.pointQueue);
+    // A headless start joins updates that are running, and may last for only one fix.
+    const mayReceiveCachedFix = !trip?.isResumed || isForeground();
+    recorder = trip && createTripRecorder(trip.tripId, trip.pointQueue, { mayReceiveCachedFix });
     needsServerPath = Boolean(trip?.isResumed);
     store.setState(IDLE_STATE);
     if (recorder) publishProgress({ tripId: trip.tripId, trackingSince: Date.now() });

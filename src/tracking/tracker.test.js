@@ -56,6 +56,30 @@ describe('location updates', () => {
     expect(isTracking(app)).toBe(true);
   });
 
+  describe('when the driver locks the phone right after Start', () => {
+    async function startTripAndLockPhone(platform) {
+      const app = await startApp({ platform, trips: [{ status: 'accepted' }] });
+      const start = app.services.trips.start(app.trips[0].id);
+      app.controls.setForeground(false);
+      await start;
+      return app;
+    }
+
+    test('iOS starts them in the background', async () => {
+      const app = await startTripAndLockPhone('ios');
+
+      expect(isTracking(app)).toBe(true);
+    });
+
+    test('Android refuses them, and a notification asks the driver to return', async () => {
+      const app = await startTripAndLockPhone('android');
+
+      expect(app.controls.store.getState().notifications).toMatchObject([
+        { title: 'Your trip isn’t being tracked', tripId: app.trips[0].id },
+      ]);
+    });
+  });
+
   test('a task that outlived its trip is stopped', async () => {
     const app = await startApp();
 
@@ -100,13 +124,24 @@ describe('in the background, with no timers', () => {
     expect(isTracking(app)).toBe(false);
   });
 
+  test('a headless start for each fix drops none of them', async () => {
+    const { app, tripId } = await startAppOnTrip();
+
+    for (let index = 0; index < 3; index += 1) {
+      await app.restart({ isForeground: false, isTracking: true });
+      await drive(app, { durationS: 1, speedMps: 30, callbackIntervalS: 1 });
+    }
+
+    expect(app.server.getPoints(tripId)).toHaveLength(3);
+  });
+
   test('a headless start stores and uploads fixes', async () => {
     const { app, tripId } = await startAppOnTrip();
     await app.restart({ isForeground: false, isTracking: true });
 
     await drive(app, { durationS: 5, speedMps: 30 });
 
-    expect(app.server.getPoints(tripId)).toHaveLength(4);
+    expect(app.server.getPoints(tripId)).toHaveLength(5);
     expect(app.controls.store.getState().recordedErrors).toEqual([]);
   });
 });

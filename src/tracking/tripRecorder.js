@@ -19,14 +19,14 @@ function roundFix({ timestamp, lat, lng, accuracyM, speedMps, heading }) {
 }
 
 /** Turns one trip's fixes into stored points. It continues from the points already stored. */
-export function createTripRecorder(tripId, pointQueue) {
+export function createTripRecorder(tripId, pointQueue, { mayReceiveCachedFix }) {
   const storedPoints = pointQueue.getPoints(tripId);
   const path = createDrivenPath();
   storedPoints.forEach(path.addPoint);
   let lastPoint = storedPoints.at(-1) ?? null;
   let lastFix = lastPoint;
-  // The first fix after a start may be a cached one from another place.
-  let isAwaitingFirstFix = lastPoint === null;
+  // The first fix after a start may be a cached one from another location.
+  let isAwaitingFirstFix = mayReceiveCachedFix && lastPoint === null;
   const timeline = createFixTimeline({
     lastTimestamp: lastPoint?.timestamp,
     clockShiftMs: pointQueue.getClockShiftMs(tripId),
