@@ -2,7 +2,9 @@ package auth
 
 import (
 	"context"
+	"crypto/hmac"
 	"crypto/rand"
+	"crypto/sha256"
 	"database/sql"
 	"errors"
 	"fmt"
@@ -45,9 +47,9 @@ func (s *Service) RequestCode(ctx context.Context, phoneText, clientAddress stri
 		return err
 	}
 	limits := []ratelimit.Limit{
-		{Name: "code_cooldown", Subject: phoneNumber, MaxHits: 1, Window: time.Minute},
-		{Name: "codes_per_phone", Subject: phoneNumber, MaxHits: 5, Window: time.Hour},
-		{Name: "codes_per_address", Subject: clientAddress, MaxHits: 100, Window: time.Hour},
+		{Name: "code_cooldown", Subject: s.hashWithKey(phoneNumber), MaxHits: 1, Window: time.Minute},
+		{Name: "codes_per_phone", Subject: s.hashWithKey(phoneNumber), MaxHits: 5, Window: time.Hour},
+		{Name: "codes_per_address", Subject: s.hashWithKey(clientAddress), MaxHits: 100, Window: time.Hour},
 	}
 	if err := ratelimit.Consume(ctx, s.db, limits...); err != nil {
 		return err
@@ -133,6 +135,14 @@ func (s *Service) countGuess(ctx context.Context, phoneNumber string) (string, e
 		return "", fmt.Errorf("count guess: %w", err)
 	}
 	return codeHash, nil
+}
+
+// hashWithKey returns the subject of a limit, which outlives a deleted account. An unkeyed hash of a phone
+// number or address is reversible by enumeration.
+func (s *Service) hashWithKey(identifier string) string {
+	mac := hmac.New(sha256.New, s.options.JWTSecret)
+	mac.Write([]byte(identifier))
+	return string(mac.Sum(nil))
 }
 
 func generateCode() (string, error) {

@@ -14,6 +14,7 @@ import (
 	"amberline/server/internal/app"
 	"amberline/server/internal/apptest"
 	"amberline/server/internal/config"
+	"amberline/server/internal/mailer"
 )
 
 func withoutReminderDelay(cfg *config.Config, _ *app.Dependencies) {
@@ -42,7 +43,7 @@ func runJobsUntilTestEnds(t *testing.T, server *apptest.Server) {
 
 func TestWorkFromRedisOutageIsDoneWhenEmptyRedisReturns(t *testing.T) {
 	t.Parallel()
-	redis, mailbox := miniredis.RunT(t), &apptest.Mailbox{}
+	redis, mailbox := miniredis.RunT(t), &apptest.Outbox[mailer.Message]{}
 	f := startFleet(t, withMailbox(mailbox), withoutReminderDelay, func(cfg *config.Config, _ *app.Dependencies) {
 		cfg.RedisURL = "redis://" + redis.Addr()
 	})
@@ -72,4 +73,18 @@ func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
 	assert.Zero(t, f.server.CountRows("rate_limits"))
 	f.driver.Get("/drivers/me").Expect(http.StatusOK)
 	f.dispatch.Get("/dispatch/me").Expect(http.StatusOK)
+}
+
+func TestCleanupErasesAnUnregisteredNumberOnceItsSessionHasEnded(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	abandoned, registering, registered := server.NewUnregistered(), server.NewUnregistered(), server.NewActiveDriver()
+	abandoned.Post("/auth/logout", nil).Expect(http.StatusNoContent)
+	registered.Post("/auth/logout", nil).Expect(http.StatusNoContent)
+
+	require.NoError(t, server.RunJob("delete_expired_rows"))
+
+	var phones []string
+	require.NoError(t, server.DB.Table("identities").Pluck("phone", &phones).Error)
+	assert.ElementsMatch(t, []string{registering.Phone, registered.Phone}, phones)
 }

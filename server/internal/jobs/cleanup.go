@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
+
+	"amberline/server/internal/auth"
 )
 
 // expiringTables have an expires_at column, after which a row has no effect.
@@ -12,12 +14,12 @@ var expiringTables = []string{
 	"attention_dismissals", "dispatcher_sessions", "driver_sessions", "rate_limits", "reminder_leases", "sign_in_codes",
 }
 
-// DeleteExpiredRows removes the rows that have expired.
+// DeleteExpiredRows removes the rows that have expired, and the phone numbers that only they referred to.
 func DeleteExpiredRows(ctx context.Context, db *gorm.DB) error {
 	for _, table := range expiringTables {
 		if err := db.WithContext(ctx).Table(table).Where("expires_at < now()").Delete(nil).Error; err != nil {
 			return fmt.Errorf("delete expired rows of %s: %w", table, err)
 		}
 	}
-	return nil
+	return auth.EraseAbandonedIdentities(db.WithContext(ctx))
 }
