@@ -5,19 +5,17 @@ import (
 	"slices"
 	"strings"
 	"sync"
-
-	"amberline/server/internal/sms"
 )
 
-// Outbox is an sms.Sender that records its messages.
-type Outbox struct {
+// Outbox is an sms.Sender or mailer.Sender that records its messages.
+type Outbox[Message any] struct {
 	mutex    sync.Mutex
-	messages []sms.Message
+	messages []Message
 	err      error
 }
 
-// Send implements sms.Sender.
-func (o *Outbox) Send(_ context.Context, message sms.Message) error {
+// Send records message, unless an error is set.
+func (o *Outbox[Message]) Send(_ context.Context, message Message) error {
 	o.mutex.Lock()
 	defer o.mutex.Unlock()
 	if o.err == nil {
@@ -27,14 +25,14 @@ func (o *Outbox) Send(_ context.Context, message sms.Message) error {
 }
 
 // SetError makes Send fail with err, or succeed again when err is nil.
-func (o *Outbox) SetError(err error) {
+func (o *Outbox[Message]) SetError(err error) {
 	o.mutex.Lock()
 	defer o.mutex.Unlock()
 	o.err = err
 }
 
 // Messages returns the sent messages, oldest first.
-func (o *Outbox) Messages() []sms.Message {
+func (o *Outbox[Message]) Messages() []Message {
 	o.mutex.Lock()
 	defer o.mutex.Unlock()
 	return slices.Clone(o.messages)

@@ -19,6 +19,7 @@ import (
 	"amberline/server/internal/app"
 	"amberline/server/internal/config"
 	"amberline/server/internal/database/databasetest"
+	"amberline/server/internal/sms"
 )
 
 // Timeout is the longest that a test waits for something that it expects.
@@ -36,7 +37,7 @@ type Server struct {
 	DatabaseURL string
 	App         *app.App
 	DB          *gorm.DB
-	SMS         *Outbox
+	SMS         *Outbox[sms.Message]
 	Log         *LogBuffer
 	// Stop shuts the instance down. It also runs when the test ends.
 	Stop func()
@@ -48,7 +49,7 @@ type Server struct {
 // Start runs a server on a new database until the test ends.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{t: t, DatabaseURL: databasetest.Create(t), SMS: &Outbox{}, accountCount: &atomic.Int32{}}
+	server := &Server{t: t, DatabaseURL: databasetest.Create(t), SMS: &Outbox[sms.Message]{}, accountCount: &atomic.Int32{}}
 	server.start(options)
 	return server
 }

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"amberline/server/internal/jobs"
-	"amberline/server/internal/mailer"
 	"amberline/server/internal/objectstore"
 )
 
@@ -19,37 +18,6 @@ func (s *Server) RunJob(name string) error {
 	index := slices.IndexFunc(enabledJobs, func(job jobs.Job) bool { return job.Name == name })
 	require.GreaterOrEqual(s.t, index, 0, "job %s is not enabled", name)
 	return enabledJobs[index].Run(s.t.Context())
-}
-
-// Mailbox is a mailer.Sender that records its messages.
-type Mailbox struct {
-	mutex    sync.Mutex
-	messages []mailer.Message
-	err      error
-}
-
-// Send implements mailer.Sender.
-func (m *Mailbox) Send(_ context.Context, message mailer.Message) error {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	if m.err == nil {
-		m.messages = append(m.messages, message)
-	}
-	return m.err
-}
-
-// SetError makes Send fail with err, or succeed again when err is nil.
-func (m *Mailbox) SetError(err error) {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	m.err = err
-}
-
-// Messages returns the sent messages, oldest first.
-func (m *Mailbox) Messages() []mailer.Message {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	return slices.Clone(m.messages)
 }
 
 // ObjectStore is an objectstore.Store in memory.

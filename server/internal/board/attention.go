@@ -20,8 +20,7 @@ var attentionItemsSQL string
 // The joins come after the limit, so that they cost the same for any number of items.
 var listAttentionSQL = `
 	SELECT page.*, trip_assignments.reminder_sent_at,
-		drivers.name AS driver_name, drivers.plate AS driver_plate,
-		drivers.phone AS driver_phone, drivers.seats AS driver_seats
+		` + driver.SummaryColumns + `
 	FROM (
 		SELECT *, count(*) OVER () AS total_count
 		FROM (` + attentionItemsSQL + `) AS items
@@ -50,10 +49,7 @@ type AttentionItem struct {
 	ScheduledAt    *time.Time
 	ReminderSentAt *time.Time
 	DriverID       *uuid.UUID
-	DriverName     string
-	DriverPlate    string
-	DriverPhone    string
-	DriverSeats    int
+	Driver         driver.Summary `gorm:"embedded;embeddedPrefix:driver_"`
 }
 
 // Attention holds the most urgent items that have not been dismissed.

@@ -43,6 +43,18 @@ type Driver struct {
 	CreatedAt time.Time
 }
 
+// Summary is what dispatch sees of a driver beside a trip, ticket or attention item.
+type Summary struct {
+	Name  string
+	Plate string
+	Phone string
+	Seats int
+}
+
+// SummaryColumns selects a Summary that is embedded with the prefix driver_.
+const SummaryColumns = `drivers.name AS driver_name, drivers.plate AS driver_plate,
+	drivers.phone AS driver_phone, drivers.seats AS driver_seats`
+
 // Profile is what a driver enters at registration.
 type Profile struct {
 	Name  string
@@ -66,12 +78,12 @@ func (d *Driver) SetProfile(profile Profile) error {
 
 // LockForShare returns a driver whose status cannot change until tx ends. Lock a driver before its trips.
 func LockForShare(tx *gorm.DB, id uuid.UUID) (Driver, error) {
-	return lock(tx, id, clause.LockingStrengthShare)
+	return lockDriver(tx, id, clause.LockingStrengthShare)
 }
 
 // LockForUpdate is LockForShare for a transaction that changes the driver.
 func LockForUpdate(tx *gorm.DB, id uuid.UUID) (Driver, error) {
-	return lock(tx, id, clause.LockingStrengthUpdate)
+	return lockDriver(tx, id, clause.LockingStrengthUpdate)
 }
 
 // LockStatusesForShare is LockForShare for many drivers. It omits those that do not exist.
@@ -85,7 +97,7 @@ func LockStatusesForShare(tx *gorm.DB, ids []uuid.UUID) ([]Status, error) {
 	return statuses, nil
 }
 
-func lock(tx *gorm.DB, id uuid.UUID, strength string) (Driver, error) {
+func lockDriver(tx *gorm.DB, id uuid.UUID, strength string) (Driver, error) {
 	var locked Driver
 	err := tx.Clauses(clause.Locking{Strength: strength}).
 		Take(&locked, "id = ? AND status <> ?", id, StatusDeleted).Error

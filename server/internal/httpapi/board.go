@@ -69,13 +69,7 @@ func toAPIAttentionItem(item board.AttentionItem) api.AttentionItem {
 		ReminderSentAt: item.ReminderSentAt,
 	}
 	if item.DriverID != nil {
-		converted.Driver = &api.DriverSummary{
-			ID:    *item.DriverID,
-			Name:  item.DriverName,
-			Plate: item.DriverPlate,
-			Phone: item.DriverPhone,
-			Seats: item.DriverSeats,
-		}
+		converted.Driver = new(toAPIDriverSummary(*item.DriverID, item.Driver))
 	}
 	return converted
 }

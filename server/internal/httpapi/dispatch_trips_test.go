@@ -158,7 +158,14 @@ func TestOnlyAnActiveDriverCanBeAssigned(t *testing.T) {
 		request.DriverID = &inactive.DriverID
 		f.dispatch.Post("/dispatch/trips", request).ExpectError(http.StatusConflict, api.ErrorCodeDriverNotActive)
 	}
-	f.dispatch.Post(dispatchTripURL(id, "/assign"), api.AssignRequest{DriverID: new(uuid.New())}).ExpectFieldError("driverId")
+}
+
+func TestAssigningAnUnknownDriverNamesTheField(t *testing.T) {
+	t.Parallel()
+	dispatch := apptest.Start(t).NewDispatcher()
+	id := dispatch.CreateTrip().ID
+
+	dispatch.Post(dispatchTripURL(id, "/assign"), api.AssignRequest{DriverID: new(uuid.New())}).ExpectFieldError("driverId")
 }
 
 func TestAssigningTheSameDriverKeepsTheAcceptance(t *testing.T) {

@@ -30,9 +30,5 @@ func (h *Handlers) SearchAddresses(c *gin.Context, params api.SearchAddressesPar
 }
 
 func toAPIAddressMatch(match geocoder.Match) api.Stop {
-	converted := api.Stop{Lat: match.Lat, Lng: match.Lng, Address: match.Address}
-	if match.Label != "" {
-		converted.Label = &match.Label
-	}
-	return converted
+	return api.Stop{Lat: match.Lat, Lng: match.Lng, Address: match.Address, Label: toNullable(match.Label)}
 }

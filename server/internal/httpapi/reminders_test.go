@@ -116,7 +116,7 @@ func TestPickupOverTwelveHoursAwayGetsNoReminder(t *testing.T) {
 func TestPostponingANearPickupByDaysGetsAReminder(t *testing.T) {
 	t.Parallel()
 	for name, informDriver := range map[string]func(f fleet) error{
-		"known from the app": func(f fleet) error { f.driver.Get("/trips"); return nil },
+		"known from the app": func(f fleet) error { f.deliverChanges(); return nil },
 		"known from an SMS":  fleet.sendOverdueReminders,
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -86,27 +86,3 @@ func toAppError(err error) *apperror.Error {
 		return apperror.Wrap(apperror.Internal, "Something went wrong on the server.", err)
 	}
 }
-
-// mapSlice never returns nil, which JSON would encode as null.
-func mapSlice[From, To any](items []From, convert func(From) To) []To {
-	converted := make([]To, len(items))
-	for index, item := range items {
-		converted[index] = convert(item)
-	}
-	return converted
-}
-
-func getOrZero[Value any](optional *Value) Value {
-	if optional == nil {
-		var zero Value
-		return zero
-	}
-	return *optional
-}
-
-func toNullable(text string) *string {
-	if text == "" {
-		return nil
-	}
-	return &text
-}

@@ -55,6 +55,14 @@ func TestRequestIDIsKeptOnlyWhenWellFormed(t *testing.T) {
 
 	assert.Equal(t, "from-the-proxy", getEchoedID("from-the-proxy"))
 	assert.Len(t, getEchoedID("not an id"), 36)
+}
+
+func TestLogNamesTheRequestID(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+
+	server.NewAnonymous().WithHeader("X-Request-Id", "from-the-proxy").Get("/healthz")
+
 	server.Stop()
 	assert.Contains(t, server.Log.String(), `"requestId":"from-the-proxy"`)
 }

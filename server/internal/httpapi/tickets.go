@@ -42,11 +42,7 @@ func (h *Handlers) CreateTicket(c *gin.Context) {
 
 // PutTicketAttachment handles PUT /tickets/{id}/attachment.
 func (h *Handlers) PutTicketAttachment(c *gin.Context, id api.ID) {
-	if err := h.Tickets.AttachPhoto(c.Request.Context(), getDriver(c).ID, id, getBody(c)); err != nil {
-		respondError(c, err)
-		return
-	}
-	c.Status(http.StatusNoContent)
+	respondNoContent(c, h.Tickets.AttachPhoto(c.Request.Context(), getDriver(c).ID, id, getBody(c)))
 }
 
 // ListTickets handles GET /dispatch/tickets.
@@ -93,12 +89,6 @@ func toAPIDispatchTicket(details ticket.Details) api.DispatchTicket {
 		Status:        api.TicketStatus(details.Status),
 		HasAttachment: details.HasAttachment,
 		CreatedAt:     details.CreatedAt,
-		Driver: api.DriverSummary{
-			ID:    details.DriverID,
-			Name:  details.DriverName,
-			Plate: details.DriverPlate,
-			Phone: details.DriverPhone,
-			Seats: details.DriverSeats,
-		},
+		Driver:        toAPIDriverSummary(details.DriverID, details.Driver),
 	}
 }

@@ -14,6 +14,7 @@ import (
 	"amberline/server/internal/app"
 	"amberline/server/internal/apptest"
 	"amberline/server/internal/config"
+	"amberline/server/internal/mailer"
 )
 
 func newTicketRequest() api.TicketRequest {
@@ -32,7 +33,7 @@ func (f fleet) closeTicket(id api.ID) *apptest.Response {
 	return f.dispatch.Patch("/dispatch/tickets/"+id.String(), api.TicketPatch{Status: api.TicketStatusClosed})
 }
 
-func withMailbox(mailbox *apptest.Mailbox) apptest.Option {
+func withMailbox(mailbox *apptest.Outbox[mailer.Message]) apptest.Option {
 	return func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Mailer = mailbox }
 }
 
@@ -134,7 +135,7 @@ func TestTicketListPagesNewestFirst(t *testing.T) {
 
 func TestTicketIsEmailedToSupport(t *testing.T) {
 	t.Parallel()
-	mailbox := &apptest.Mailbox{}
+	mailbox := &apptest.Outbox[mailer.Message]{}
 	f := startFleet(t, withMailbox(mailbox))
 	created := createTicket(f.driver, newTicketRequest())
 
@@ -151,7 +152,7 @@ func TestTicketIsEmailedToSupport(t *testing.T) {
 func TestConcurrentWorkersEmailEachTicketOnce(t *testing.T) {
 	t.Parallel()
 	const ticketCount = 10
-	mailbox := &apptest.Mailbox{}
+	mailbox := &apptest.Outbox[mailer.Message]{}
 	f := startFleet(t, withMailbox(mailbox))
 	for range ticketCount {
 		createTicket(f.driver, newTicketRequest())
@@ -164,7 +165,7 @@ func TestConcurrentWorkersEmailEachTicketOnce(t *testing.T) {
 
 func TestSentEmailIsNotRepeatedAfterItsClaimExpires(t *testing.T) {
 	t.Parallel()
-	mailbox := &apptest.Mailbox{}
+	mailbox := &apptest.Outbox[mailer.Message]{}
 	f := startFleet(t, withMailbox(mailbox))
 	createTicket(f.driver, newTicketRequest())
 	require.NoError(t, f.server.RunJob("email_tickets"))
@@ -177,7 +178,7 @@ func TestSentEmailIsNotRepeatedAfterItsClaimExpires(t *testing.T) {
 
 func TestFailedEmailIsRetried(t *testing.T) {
 	t.Parallel()
-	mailbox := &apptest.Mailbox{}
+	mailbox := &apptest.Outbox[mailer.Message]{}
 	f := startFleet(t, withMailbox(mailbox))
 	createTicket(f.driver, newTicketRequest())
 	mailbox.SetError(errors.New("connection refused"))

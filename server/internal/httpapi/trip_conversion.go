@@ -58,13 +58,7 @@ func toAPIDispatchTrip(source trip.Details) api.DispatchTrip {
 		ReminderSentAt:  source.ReminderSentAt,
 	}
 	if source.DriverID != nil {
-		converted.Driver = &api.DriverSummary{
-			ID:    *source.DriverID,
-			Name:  source.DriverName,
-			Plate: source.DriverPlate,
-			Phone: source.DriverPhone,
-			Seats: source.DriverSeats,
-		}
+		converted.Driver = new(toAPIDriverSummary(*source.DriverID, source.Driver))
 	}
 	return converted
 }

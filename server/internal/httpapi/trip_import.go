@@ -25,8 +25,7 @@ type importedTrip struct {
 
 // ImportTrips handles POST /dispatch/trips/import.
 func (h *Handlers) ImportTrips(c *gin.Context, params api.ImportTripsParams) {
-	isDryRun := params.DryRun != nil && *params.DryRun
-	result, err := h.TripCSV.Import(c.Request.Context(), getDispatcherActor(c), getBody(c), isDryRun)
+	result, err := h.TripCSV.Import(c.Request.Context(), getDispatcherActor(c), getBody(c), getOrZero(params.DryRun))
 	if fileErr, ok := errors.AsType[*tripcsv.InvalidFileError](err); ok {
 		respond(c, http.StatusBadRequest, api.ErrorResponse{Error: api.ErrorDetail{
 			Code:    api.ErrorCode(apperror.InvalidImport),

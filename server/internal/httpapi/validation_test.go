@@ -112,16 +112,23 @@ func TestUnknownEnumValueNamesItsField(t *testing.T) {
 	f.setDriverStatus(f.driver, "deleted").ExpectFieldError("status")
 }
 
-func TestBatchMustHaveOneToAHundredCompletePoints(t *testing.T) {
+func TestBatchMustHaveOneToAHundredPoints(t *testing.T) {
+	t.Parallel()
+	f := startFleet(t)
+	id := f.dispatch.StartNewTrip(f.driver).ID
+
+	f.driver.Post("/locations", api.LocationBatch{TripID: id, Points: newRecentPoints(0)}).ExpectFieldError("points")
+	f.driver.Post("/locations", api.LocationBatch{TripID: id, Points: newRecentPoints(101)}).ExpectFieldError("points")
+	assert.Zero(t, f.server.CountRows("location_points"))
+}
+
+func TestPointWithoutACoordinateNamesItsField(t *testing.T) {
 	t.Parallel()
 	f := startFleet(t)
 	id := f.dispatch.StartNewTrip(f.driver).ID
 	withoutLat := map[string]any{"lng": 1, "accuracyM": 5, "recordedAt": "2026-03-01T08:00:00Z"}
 
-	f.driver.Post("/locations", api.LocationBatch{TripID: id, Points: newRecentPoints(0)}).ExpectFieldError("points")
-	f.driver.Post("/locations", api.LocationBatch{TripID: id, Points: newRecentPoints(101)}).ExpectFieldError("points")
 	f.driver.Post("/locations", map[string]any{"tripId": id, "points": []any{withoutLat}}).ExpectFieldError("points.0.lat")
-	assert.Zero(t, f.server.CountRows("location_points"))
 }
 
 func TestWrongContentTypeIsRefused(t *testing.T) {

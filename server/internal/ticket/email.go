@@ -64,9 +64,9 @@ func (e *Emailer) buildMessage(details Details) mailer.Message {
 	lines := []string{
 		details.Message,
 		"",
-		"Driver: " + details.DriverName,
-		"Phone: " + details.DriverPhone,
-		"Plate: " + details.DriverPlate,
+		"Driver: " + details.Driver.Name,
+		"Phone: " + details.Driver.Phone,
+		"Plate: " + details.Driver.Plate,
 		"Sent: " + details.CreatedAt.In(e.TimeZone).Format("Mon 2 Jan 2006, 15:04 MST"),
 		"Ticket: " + details.ID.String(),
 	}

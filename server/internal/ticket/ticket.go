@@ -53,10 +53,7 @@ type Ticket struct {
 type Details struct {
 	Ticket
 	HasAttachment bool
-	DriverName    string
-	DriverPlate   string
-	DriverPhone   string
-	DriverSeats   int
+	Driver        driver.Summary `gorm:"embedded;embeddedPrefix:driver_"`
 }
 
 // Service manages tickets.
@@ -185,7 +182,6 @@ func selectDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("tickets").
 		Select(`tickets.*,
 			EXISTS (SELECT FROM ticket_attachments WHERE ticket_id = tickets.id) AS has_attachment,
-			drivers.name AS driver_name, drivers.plate AS driver_plate,
-			drivers.phone AS driver_phone, drivers.seats AS driver_seats`).
+			` + driver.SummaryColumns).
 		Joins("JOIN drivers ON drivers.id = tickets.driver_id")
 }

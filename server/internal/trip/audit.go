@@ -95,7 +95,7 @@ func AppendAudit(tx *gorm.DB, entries ...AuditEntry) error {
 // GetAuditLog returns a trip's audit log, oldest entry first.
 func (s *Service) GetAuditLog(ctx context.Context, id uuid.UUID) ([]NamedAuditEntry, error) {
 	db := s.db.WithContext(ctx)
-	if _, err := load(db, id); err != nil {
+	if _, err := loadTrip(db, id); err != nil {
 		return nil, err
 	}
 	var entries []NamedAuditEntry

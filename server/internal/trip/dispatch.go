@@ -50,7 +50,7 @@ func (s *Service) Assign(
 // Cancel ends a non-terminal trip. Cancelling it again is a no-op.
 func (s *Service) Cancel(ctx context.Context, actor Actor, id uuid.UUID, reason *string) (Details, error) {
 	return s.changeAsDispatch(ctx, id, func(tx *gorm.DB) error {
-		current, err := lock(tx, id)
+		current, err := lockTrip(tx, id)
 		if err != nil || current.Status == StatusCancelled {
 			return err
 		}
@@ -78,7 +78,7 @@ func (s *Service) CompleteAsDispatch(
 	ctx context.Context, actor Actor, id uuid.UUID, statedTime *time.Time,
 ) (Details, error) {
 	return s.changeAsDispatch(ctx, id, func(tx *gorm.DB) error {
-		current, err := lock(tx, id)
+		current, err := lockTrip(tx, id)
 		if err != nil || current.Status == StatusCompleted {
 			return err
 		}
@@ -94,7 +94,7 @@ func (s *Service) CompleteAsDispatch(
 			}
 		}
 		current.IsEndedByDispatch = true
-		return complete(tx, actor, &current, completedAt)
+		return completeTrip(tx, actor, &current, completedAt)
 	})
 }
 
@@ -140,13 +140,13 @@ func (s *Service) changeAsDispatch(ctx context.Context, id uuid.UUID, change fun
 
 func lockForAssignment(tx *gorm.DB, id uuid.UUID, driverID *uuid.UUID) (Trip, error) {
 	if driverID == nil {
-		return lock(tx, id)
+		return lockTrip(tx, id)
 	}
 	driverErr := lockAssignableDrivers(tx, *driverID)
 	if driverErr != nil && !errors.Is(driverErr, errDriverNotActive) {
 		return Trip{}, driverErr
 	}
-	current, err := lock(tx, id)
+	current, err := lockTrip(tx, id)
 	if err == nil && driverErr != nil {
 		return Trip{}, &ConflictError{Reason: errDriverNotActive, Trip: current}
 	}
@@ -164,7 +164,7 @@ func changeDriver(tx *gorm.DB, actor Actor, before Trip, driverID *uuid.UUID, re
 		entry.Action, entry.DriverID = ActionUnassigned, before.DriverID
 	}
 
-	if err := save(tx, &after, event.TripAssigned); err != nil {
+	if err := saveTrip(tx, &after, event.TripAssigned); err != nil {
 		return Trip{}, err
 	}
 	if before.DriverID != nil {

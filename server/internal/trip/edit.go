@@ -29,7 +29,7 @@ type Patch struct {
 // Edit applies a patch to a non-terminal trip. Moving a stop replaces the planned route.
 func (s *Service) Edit(ctx context.Context, actor Actor, id uuid.UUID, patch Patch) (Details, error) {
 	// The route is planned before the trip is locked. The version check under the lock covers that gap.
-	original, err := load(s.db.WithContext(ctx), id)
+	original, err := loadTrip(s.db.WithContext(ctx), id)
 	if err != nil {
 		return Details{}, err
 	}
@@ -50,7 +50,7 @@ func (s *Service) Edit(ctx context.Context, actor Actor, id uuid.UUID, patch Pat
 	}
 
 	return s.changeAsDispatch(ctx, id, func(tx *gorm.DB) error {
-		current, err := lock(tx, id)
+		current, err := lockTrip(tx, id)
 		if err != nil {
 			return err
 		}
@@ -65,7 +65,7 @@ func saveEdit(tx *gorm.DB, actor Actor, edited *Trip, changedFields []string) er
 	if len(changedFields) == 0 {
 		return nil
 	}
-	if err := save(tx, edited, event.TripUpdated); err != nil {
+	if err := saveTrip(tx, edited, event.TripUpdated); err != nil {
 		return err
 	}
 	if slices.ContainsFunc(changedFields, needsDelivery) {

@@ -13,6 +13,7 @@ import (
 
 	"amberline/server/internal/cursor"
 	"amberline/server/internal/database"
+	"amberline/server/internal/driver"
 )
 
 const pageSize = 50
@@ -20,10 +21,7 @@ const pageSize = 50
 // Details is a trip as dispatch sees it. The driver's fields are zero when it has none.
 type Details struct {
 	Trip
-	DriverName     string
-	DriverPlate    string
-	DriverPhone    string
-	DriverSeats    int
+	Driver         driver.Summary `gorm:"embedded;embeddedPrefix:driver_"`
 	IsDelivered    bool
 	ReminderSentAt *time.Time
 }
@@ -31,8 +29,7 @@ type Details struct {
 // SelectDetails is the GORM scope that selects Details. Conditions must qualify their columns.
 func SelectDetails(db *gorm.DB) *gorm.DB {
 	return db.Table("trips").
-		Select(`trips.*, drivers.name AS driver_name, drivers.plate AS driver_plate, drivers.phone AS driver_phone,
-			drivers.seats AS driver_seats, assignments.delivered_at IS NOT NULL AS is_delivered,
+		Select(`trips.*, ` + driver.SummaryColumns + `, assignments.delivered_at IS NOT NULL AS is_delivered,
 			assignments.reminder_sent_at`).
 		Joins("LEFT JOIN drivers ON drivers.id = trips.driver_id").
 		Joins(`LEFT JOIN trip_assignments AS assignments

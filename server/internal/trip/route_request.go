@@ -66,7 +66,7 @@ func (s *Service) PlanRequestedRoutes(ctx context.Context) error {
 
 func (s *Service) planRequestedRoute(ctx context.Context, id uuid.UUID, polylinesByEnds map[routeEnds]*string) error {
 	db := s.db.WithContext(ctx)
-	requested, err := load(db, id)
+	requested, err := loadTrip(db, id)
 	if err != nil {
 		return err
 	}
@@ -80,14 +80,14 @@ func (s *Service) planRequestedRoute(ctx context.Context, id uuid.UUID, polyline
 	}
 
 	return db.Transaction(func(tx *gorm.DB) error {
-		current, err := lock(tx, id)
+		current, err := lockTrip(tx, id)
 		if err != nil {
 			return err
 		}
 		// The lookup uses the current stops, which a dispatcher may have moved while the router answered.
 		if polyline := polylinesByEnds[current.getRouteEnds()]; polyline != nil && current.needsRoute() {
 			current.PlannedPolyline = polyline
-			if err := save(tx, &current, event.TripUpdated); err != nil {
+			if err := saveTrip(tx, &current, event.TripUpdated); err != nil {
 				return err
 			}
 		}

@@ -69,5 +69,5 @@ func (s *Service) Sync(ctx context.Context, driverID uuid.UUID, updatedSince *ti
 
 // GetOwn returns a trip that the driver currently has.
 func (s *Service) GetOwn(ctx context.Context, driverID, id uuid.UUID) (Trip, error) {
-	return load(s.db.WithContext(ctx).Where("driver_id = ?", driverID), id)
+	return loadTrip(s.db.WithContext(ctx).Where("driver_id = ?", driverID), id)
 }

@@ -71,7 +71,7 @@ func (s *Service) GetOwnPath(ctx context.Context, driverID, id uuid.UUID) (Drive
 // GetPath returns a driver's path on a trip. A nil driverID selects the current driver.
 func (s *Service) GetPath(ctx context.Context, id uuid.UUID, driverID *uuid.UUID) (DrivenPath, error) {
 	db := s.db.WithContext(ctx)
-	current, err := load(db, id)
+	current, err := loadTrip(db, id)
 	if driverID == nil {
 		driverID = current.DriverID
 	}
@@ -102,7 +102,7 @@ func (t *Trip) wasRemovedFrom(driverID uuid.UUID, pointTime time.Time) bool {
 	return t.Status == StatusCancelled && (t.StartedAt == nil || pointTime.After(t.CancelledAt.Add(dispatchEndGrace)))
 }
 
-// saveEnded is save for a trip that has just ended, which fixes its distance and duration.
+// saveEnded is saveTrip for a trip that has just ended, which fixes its distance and duration.
 func saveEnded(tx *gorm.DB, ended *Trip, eventType event.Type) error {
 	var err error
 	if ended.DistanceM, err = measureDistanceM(tx, *ended); err != nil {
@@ -111,7 +111,7 @@ func saveEnded(tx *gorm.DB, ended *Trip, eventType event.Type) error {
 	if ended.StartedAt != nil {
 		ended.DurationS = max(0, int(ended.GetEndTime().Sub(*ended.StartedAt).Round(time.Second).Seconds()))
 	}
-	return save(tx, ended, eventType)
+	return saveTrip(tx, ended, eventType)
 }
 
 func recomputeDistance(tx *gorm.DB, ended Trip) error {
@@ -120,7 +120,7 @@ func recomputeDistance(tx *gorm.DB, ended Trip) error {
 		return err
 	}
 	ended.DistanceM = distanceM
-	return save(tx, &ended, event.TripUpdated)
+	return saveTrip(tx, &ended, event.TripUpdated)
 }
 
 func measureDistanceM(tx *gorm.DB, ended Trip) (int, error) {

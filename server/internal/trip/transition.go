@@ -38,7 +38,7 @@ func (s *Service) Accept(ctx context.Context, request Transition) (Trip, error) 
 			return nil
 		}
 		current.Status = StatusAccepted
-		if err := save(tx, current, event.TripUpdated); err != nil {
+		if err := saveTrip(tx, current, event.TripUpdated); err != nil {
 			return err
 		}
 		return AppendAudit(tx, request.newAuditEntry(ActionAccepted))
@@ -59,7 +59,7 @@ func (s *Service) Start(ctx context.Context, request Transition) (Trip, error) {
 		unstarted := *current
 		current.Status = StatusInProgress
 		current.StartedAt = new(request.getBoundedTime())
-		err := save(tx, current, event.TripUpdated)
+		err := saveTrip(tx, current, event.TripUpdated)
 		if database.IsUniqueViolation(err) {
 			return newConflict(unstarted, apperror.TripInProgress, "Complete your current trip first.")
 		}
@@ -84,7 +84,7 @@ func (s *Service) Complete(ctx context.Context, request Transition) (Trip, error
 		case current.Status != StatusInProgress:
 			return newTransitionConflict(*current)
 		}
-		return complete(tx, NewDriverActor(request.DriverID), current, request.getBoundedTime())
+		return completeTrip(tx, NewDriverActor(request.DriverID), current, request.getBoundedTime())
 	})
 	switch {
 	case err != nil:
@@ -124,11 +124,11 @@ func lockAsAssignee(tx *gorm.DB, driverID, tripID uuid.UUID) (Trip, error) {
 	if err := requireAssignee(tx, driverID, tripID); err != nil {
 		return Trip{}, err
 	}
-	return lock(tx, tripID)
+	return lockTrip(tx, tripID)
 }
 
-// complete ends a locked trip in progress, no earlier than it started.
-func complete(tx *gorm.DB, actor Actor, current *Trip, completedAt time.Time) error {
+// completeTrip ends a locked trip in progress, no earlier than it started.
+func completeTrip(tx *gorm.DB, actor Actor, current *Trip, completedAt time.Time) error {
 	current.Status = StatusCompleted
 	current.CompletedAt = new(clampTime(completedAt, *current.StartedAt, completedAt))
 	if err := saveEnded(tx, current, event.TripUpdated); err != nil {

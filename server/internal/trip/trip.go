@@ -126,7 +126,7 @@ func NewService(db *gorm.DB, routeFinder router.Finder, logger *slog.Logger) *Se
 	return &Service{db: db, router: routeFinder, logger: logger}
 }
 
-func load(db *gorm.DB, id uuid.UUID) (Trip, error) {
+func loadTrip(db *gorm.DB, id uuid.UUID) (Trip, error) {
 	var loaded Trip
 	err := db.Take(&loaded, "id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -140,12 +140,12 @@ func load(db *gorm.DB, id uuid.UUID) (Trip, error) {
 
 var tripLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
-func lock(tx *gorm.DB, id uuid.UUID) (Trip, error) {
-	return load(tx.Clauses(tripLock), id)
+func lockTrip(tx *gorm.DB, id uuid.UUID) (Trip, error) {
+	return loadTrip(tx.Clauses(tripLock), id)
 }
 
-// save stores a locked trip as its next version, and tells its driver.
-func save(tx *gorm.DB, changed *Trip, eventType event.Type) error {
+// saveTrip stores a locked trip as its next version, and tells its driver.
+func saveTrip(tx *gorm.DB, changed *Trip, eventType event.Type) error {
 	changed.Version++
 	changed.UpdatedAt = database.Now()
 	if err := tx.Model(changed).Where("id = ?", changed.ID).Select("*").Updates(changed).Error; err != nil {

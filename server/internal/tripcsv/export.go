@@ -65,8 +65,8 @@ func (s *Service) formatTrip(details trip.Details) []string {
 	return []string{
 		escapeFormula(reference),
 		driverID,
-		escapeFormula(details.DriverName),
-		escapeFormula(details.DriverPlate),
+		escapeFormula(details.Driver.Name),
+		escapeFormula(details.Driver.Plate),
 		escapeFormula(getStopName(details.Pickup)),
 		escapeFormula(details.Pickup.Address),
 		escapeFormula(getStopName(details.Dropoff)),

@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"amberline/server/internal/driver"
 	"amberline/server/internal/trip"
 )
 
@@ -87,11 +88,8 @@ func planImport(db *gorm.DB, rows []parsedRow) (ImportResult, error) {
 			return ImportResult{}, fmt.Errorf("build trip of row %d: %w", row.number, err)
 		}
 		result.Trips[index] = ImportedTrip{Row: row.number, Details: trip.Details{
-			Trip:        built,
-			DriverName:  row.driver.Name,
-			DriverPlate: row.driver.Plate,
-			DriverPhone: row.driver.Phone,
-			DriverSeats: row.driver.Seats,
+			Trip:   built,
+			Driver: driver.Summary{Name: row.driver.Name, Plate: row.driver.Plate, Phone: row.driver.Phone, Seats: row.driver.Seats},
 		}}
 	}
 	return result, nil

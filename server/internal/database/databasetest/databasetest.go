@@ -38,15 +38,6 @@ func CreateEmpty(t testing.TB) string {
 	return pgtestdb.Custom(t, getServerConfig(t), pgtestdb.NoopMigrator{}).URL()
 }
 
-// Open returns a connection pool to a database from Create.
-func Open(t testing.TB) *gorm.DB {
-	t.Helper()
-	db, err := database.Open(t.Context(), Create(t), MaxConnections)
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
-	return db
-}
-
 // OpenServer returns a connection to the database that DATABASE_URL itself names.
 func OpenServer(t testing.TB) *gorm.DB {
 	t.Helper()
