@@ -51,6 +51,8 @@ export const test = base.extend({
     }
   },
 
+  baseURL: ({ server }, provide) => provide(server.url),
+
   dispatch: async ({ server }, provide) => provide(await createDispatchClient(server)),
 
   phone: ({ context, server, previewUrl }, provide) =>
@@ -61,10 +63,9 @@ export const test = base.extend({
   /** A blank desktop page, without a session. */
   desktop: ({ context }, provide) => providePage(context, DESKTOP_VIEWPORT, provide),
 
-  /** The back office's first page, signed in as the test dispatcher. */
-  backOffice: async ({ desktop, server, dispatch }, provide) => {
+  /** A blank desktop page with the test dispatcher's session. */
+  backOffice: async ({ desktop, dispatch }, provide) => {
     await desktop.context().addCookies((await dispatch.context.storageState()).cookies);
-    await desktop.goto(`${server.url}/backoffice/`);
     await provide(desktop);
   },
 });

@@ -18,10 +18,7 @@ test('a new driver registers, sets a PIN and awaits approval without trips', asy
   await phone.launch();
   await phone.enterPhoneAndCode('+14155550177');
 
-  await phone.page.getByRole('textbox', { name: 'Full name' }).fill('Priya Nair');
-  await phone.page.getByRole('textbox', { name: 'Vehicle plate' }).fill('7BQD902');
-  await phone.page.getByRole('textbox', { name: 'Vehicle seats' }).fill('16');
-  await phone.page.getByRole('checkbox').click();
+  await phone.fillRegistration({ name: 'Priya Nair', plate: '7BQD902', seats: 16 });
   await phone.getButton('Register').click();
   await phone.createPin();
 

@@ -1,4 +1,5 @@
 import { expect, test } from '../fixtures';
+import { getTimeFromNow } from '../support/time';
 import {
   chooseSuggestion,
   drivers,
@@ -6,8 +7,8 @@ import {
   getButton,
   getLink,
   getRow,
-  getTimeFromNow,
   listTrips,
+  openPath,
   openSection,
   saveSampleStops,
 } from './support';
@@ -19,15 +20,13 @@ test('a dispatcher approves a new driver, creates a trip and watches it to compl
 }) => {
   const { priya } = drivers;
   await saveSampleStops(dispatch);
+  await openPath(page);
 
   await test.step('the driver registers in the app', async () => {
     await phone.launch();
     await phone.callControl('setLocationPermission', 'always');
     await phone.enterPhoneAndCode(priya.phone);
-    await phone.page.getByRole('textbox', { name: 'Full name' }).fill(priya.name);
-    await phone.page.getByRole('textbox', { name: 'Vehicle plate' }).fill(priya.plate);
-    await phone.page.getByRole('textbox', { name: 'Vehicle seats' }).fill(String(priya.seats));
-    await phone.page.getByRole('checkbox').click();
+    await phone.fillRegistration(priya);
     await phone.getButton('Register').click();
     await phone.createPin();
     await expect(phone.getText('Awaiting approval')).toBeVisible();
@@ -60,11 +59,13 @@ test('a dispatcher approves a new driver, creates a trip and watches it to compl
     await expect(tripRow).toContainText('In progress');
 
     await phone.driveRoute(trip, { toFraction: 0.3 });
+    await phone.returnToForeground();
     await marker.click();
     await expect(page.locator('.driven-path')).toBeVisible();
     const firstPosition = await marker.boundingBox();
 
     await phone.driveRoute(trip, { fromFraction: 0.3 });
+    await phone.returnToForeground();
     await expect
       .poll(async () => (await marker.boundingBox()).y)
       .toBeLessThan(firstPosition.y - 50);

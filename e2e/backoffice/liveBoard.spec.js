@@ -2,7 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../fixtures';
 import { createDriverClient } from '../support/apiClients';
-import { drivers, getButton, getRow, getTimeFromNow, startTrip, uploadRoute } from './support';
+import { overrideResponseFields } from '../support/requests';
+import { getTimeFromNow } from '../support/time';
+import {
+  createActiveDriver,
+  drivers,
+  getButton,
+  getLink,
+  getRow,
+  openPath,
+  refetchData,
+  startTrip,
+  uploadRoute,
+} from './support';
 
 test('the title counts attention items until they are dismissed', async ({
   backOffice: page,
@@ -10,11 +22,11 @@ test('the title counts attention items until they are dismissed', async ({
   dispatch,
 }) => {
   const driverClient = await createDriverClient(server);
-  const { driver: lena } = await createDriverClient(server, drivers.lena);
-  await dispatch.setDriverStatus(lena.id, 'active');
+  const { driver: lena } = await createActiveDriver(server, dispatch, drivers.lena);
   const trip = await dispatch.createTrip({ scheduledAt: getTimeFromNow(300) });
   await dispatch.post(`/dispatch/trips/${trip.id}/assign`, { driverId: lena.id });
   await uploadRoute(driverClient, trip);
+  await openPath(page);
   await expect(page.getByText('Marcus drove a withdrawn trip')).toBeVisible();
   await expect(page).toHaveTitle('(1) Live board · Amberline Dispatch');
 
@@ -29,9 +41,11 @@ test('the board keeps its data through an outage, and reconnects', async ({
   dispatch,
 }) => {
   await dispatch.createTrip();
+  await openPath(page);
   await expect(getRow(page, 'Marcus Okafor')).toContainText('Not delivered');
 
   await page.route('**/dispatch/**', (route) => route.abort());
+  await refetchData(page);
   await expect(page.getByText('Reconnecting')).toBeVisible();
   await expect(getRow(page, 'Marcus Okafor')).toBeVisible();
 
@@ -45,11 +59,8 @@ test('without a tile server the map still draws stops, routes and vehicles', asy
   dispatch,
 }) => {
   await startTrip(await createDriverClient(server), await dispatch.createTrip(), { ageS: 180 });
-  const config = await dispatch.get('/dispatch/config');
-  await page.route('**/dispatch/config', (route) =>
-    route.fulfill({ json: { ...config, mapTileUrl: null } }),
-  );
-  await page.reload();
+  await overrideResponseFields(page, '**/dispatch/config', { mapTileUrl: null });
+  await openPath(page);
 
   await getButton(page, 'Show on map').click();
 
@@ -65,7 +76,7 @@ test('a vehicle on a crowded map names itself on hover, as text, and is selected
   dispatch,
 }) => {
   await startTrip(await createDriverClient(server), await dispatch.createTrip());
-  await page.reload();
+  await openPath(page);
   await expect(getRow(page, 'Marcus Okafor')).toContainText('to go');
   const [location] = (await dispatch.get('/dispatch/locations/latest')).locations;
   const box = await page.getByRole('img', { name: 'Marcus Okafor' }).boundingBox();
@@ -84,4 +95,22 @@ test('a vehicle on a crowded map names itself on hover, as text, and is selected
 
   await page.mouse.click(x, y);
   await expect(page.getByRole('region', { name: 'Selected trip' })).toContainText('Marcus Okafor');
+});
+
+test('a full board links to the upcoming trips that it leaves out', async ({
+  backOffice: page,
+  server,
+  dispatch,
+}) => {
+  await startTrip(await createDriverClient(server), await dispatch.createTrip());
+  await dispatch.createTrip({ reference: 'B-2', driverId: null });
+  const board = await dispatch.get('/dispatch/board');
+  await page.route('**/dispatch/board', (route) =>
+    route.fulfill({ json: { ...board, trips: board.trips.slice(0, 1) } }),
+  );
+  await openPath(page);
+
+  await getLink(page, '1 more upcoming trip in Trips').click();
+
+  await expect(page.locator('tbody tr')).toHaveText([/B-2/]);
 });

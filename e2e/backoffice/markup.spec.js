@@ -1,7 +1,6 @@
 import { sampleStops } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
-import { createDriverClient } from '../support/apiClients';
-import { drivers, getLink, openSection, startTrip } from './support';
+import { createActiveDriver, drivers, getLink, openPath, openSection, startTrip } from './support';
 
 // It has no space, so it is also the driver's first name, which the vehicle's label shows.
 const MARKUP = '<mark>Bold</mark>';
@@ -11,16 +10,19 @@ test('markup in a name or note stays text, on the map too', async ({
   server,
   dispatch,
 }) => {
-  const driverClient = await createDriverClient(server, { ...drivers.lena, name: MARKUP });
+  const driverClient = await createActiveDriver(server, dispatch, {
+    ...drivers.lena,
+    name: MARKUP,
+  });
   const driverId = driverClient.driver.id;
   const pickup = { ...sampleStops.hotel, label: MARKUP };
-  await dispatch.setDriverStatus(driverId, 'active');
   await dispatch.post('/dispatch/stops', pickup);
   await startTrip(
     driverClient,
     await dispatch.createTrip({ driverId, pickup, notes: `Note ${MARKUP}` }),
   );
   await driverClient.post('/tickets', { subject: MARKUP, message: MARKUP });
+  await openPath(page);
 
   async function expectText(locator) {
     await expect(locator).toContainText(MARKUP);

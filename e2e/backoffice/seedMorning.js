@@ -1,17 +1,16 @@
 import { sampleStops, sampleTrips } from '../../dev/simulation/sampleTrips';
 import { createDriverClient } from '../support/apiClients';
-import { drivers, getTimeFromNow, saveSampleStops, startTrip } from './support';
+import { getTimeFromNow } from '../support/time';
+import { createActiveDriver, drivers, saveSampleStops, startTrip } from './support';
 
 /** A busy morning: trips in every status, a lost signal, a late trip and a new driver. */
 export async function seedMorning(server, dispatch) {
   const { hotel, station, campus, airport } = sampleStops;
   await saveSampleStops(dispatch);
   const marcus = await createDriverClient(server);
-  const lena = await createDriverClient(server, drivers.lena);
-  const tom = await createDriverClient(server, drivers.tom);
+  const lena = await createActiveDriver(server, dispatch, drivers.lena);
+  const tom = await createActiveDriver(server, dispatch, drivers.tom);
   await createDriverClient(server, drivers.priya);
-  await dispatch.setDriverStatus(lena.driver.id, 'active');
-  await dispatch.setDriverStatus(tom.driver.id, 'active');
 
   const createTrip = (client, minutes, fields) =>
     dispatch.createTrip({
@@ -45,7 +44,7 @@ export async function seedMorning(server, dispatch) {
     lateTrip.id,
   ]);
 
-  const unassignedTrip = await createTrip(null, 180, {
+  await createTrip(null, 180, {
     pickup: campus,
     dropoff: hotel,
     passengerCount: 12,
@@ -53,5 +52,5 @@ export async function seedMorning(server, dispatch) {
   const cancelledTrip = await createTrip(null, 240, { reference: 'B-2050' });
   await dispatch.cancelTrip(cancelledTrip.id, 'Flight cancelled');
 
-  return { marcus, lena, completedTrip, drivenTrip, lateTrip, unassignedTrip, cancelledTrip };
+  return { marcus, lena, completedTrip, drivenTrip, lateTrip };
 }

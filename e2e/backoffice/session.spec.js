@@ -1,11 +1,19 @@
 import testLogins from '../../dev/testLogins.json';
 import { expect, test } from '../fixtures';
-import { fillTripForm, getButton, listTrips, openPath, saveSampleStops } from './support';
+import {
+  fillTripForm,
+  getButton,
+  listTrips,
+  openPath,
+  refetchData,
+  saveSampleStops,
+} from './support';
 
 const { email, password } = testLogins.dispatcher;
 
 async function signInAfterExpiry(page, server) {
   await server.runQuery('DELETE FROM dispatcher_sessions');
+  await refetchData(page);
   await expect(page.getByText('Your session expired')).toBeVisible();
   await page.getByLabel('Password').fill(password);
   await getButton(page, 'Sign in').click();
@@ -16,7 +24,7 @@ test('signing in opens the requested page, and signing out ends the session', as
   desktop: page,
   server,
 }) => {
-  await page.goto(`${server.url}/backoffice/drivers`);
+  await openPath(page, 'drivers');
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await page.keyboard.press('Enter');
@@ -26,6 +34,18 @@ test('signing in opens the requested page, and signing out ends the session', as
 
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   expect(await server.runQuery('SELECT 1 FROM dispatcher_sessions')).toHaveLength(0);
+});
+
+test('signing out clears the data from another tab', async ({ backOffice: page }) => {
+  const otherTab = await page.context().newPage();
+  await openPath(otherTab, 'drivers');
+  await expect(otherTab.getByText('Marcus Okafor')).toBeVisible();
+  await openPath(page, 'stops');
+
+  await getButton(page, 'Sign out').click();
+
+  await expect(otherTab.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await expect(otherTab.getByText('Marcus Okafor')).toHaveCount(0);
 });
 
 test('an expired session keeps a typed form, on a page and in a dialog', async ({

@@ -1,5 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { createRouteFixes } from '../../dev/simulation/routeFixes';
 import { sampleStops } from '../../dev/simulation/sampleTrips';
+import { createDriverClient } from '../support/apiClients';
+import { getTimeFromNow } from '../support/time';
 
 export const drivers = {
   lena: { phone: '+14155550171', name: 'Lena Fischer', plate: '6TRM480', seats: 20 },
@@ -7,9 +11,11 @@ export const drivers = {
   priya: { phone: '+14155550173', name: 'Priya Nair', plate: '7BQD902', seats: 16 },
 };
 
-export const getTimeFromNow = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
+export const openPath = (page, path = '') => page.goto(`/backoffice/${path}`);
 
-export const openPath = (page, path) => page.goto(new URL(`/backoffice/${path}`, page.url()).href);
+/** Refetches the page's data now, as a return to its tab does, in place of waiting for a poll. */
+export const refetchData = (page) =>
+  page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -50,6 +56,26 @@ export async function uploadCsv(page, lines) {
 
 export async function saveSampleStops(dispatch) {
   for (const stop of Object.values(sampleStops)) await dispatch.post('/dispatch/stops', stop);
+}
+
+/** Registers and approves a driver, and returns their API client. */
+export async function createActiveDriver(server, dispatch, details) {
+  const driverClient = await createDriverClient(server, details);
+  await dispatch.setDriverStatus(driverClient.driver.id, 'active');
+  return driverClient;
+}
+
+export async function attachPhoto(driverClient, ticket, png) {
+  await driverClient.context.put(`/tickets/${ticket.id}/attachment`, {
+    data: png,
+    headers: { 'Content-Type': 'image/png' },
+  });
+}
+
+export async function readDownload(page, control) {
+  const download = page.waitForEvent('download');
+  await control.click();
+  return readFile(await (await download).path(), 'utf8');
 }
 
 export async function listTrips(dispatch) {

@@ -1,5 +1,6 @@
 import { sampleStops } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
+import { loseNextResponse } from '../support/requests';
 import {
   chooseSuggestion,
   fillPickupTime,
@@ -32,6 +33,7 @@ async function typeAndChoose(page, label, text) {
 }
 
 test('a trip is created and assigned by keyboard alone', async ({ backOffice: page, dispatch }) => {
+  await openPath(page);
   await pressTabUntilFocused(page, getLink(page, 'New trip'));
   await page.keyboard.press('Enter');
   await typeAndChoose(page, 'Pickup', 'Harb');
@@ -113,8 +115,7 @@ test('a retry after a lost response creates one trip, with the latest values', a
 }) => {
   await openPath(page, 'trips/new');
   await fillTripForm(page);
-  const loseResponse = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/dispatch/trips', loseResponse, { times: 1 });
+  await loseNextResponse(page, '**/dispatch/trips');
   await getButton(page, 'Create trip').click();
   await expect(page.getByText('Can’t reach the server')).toBeVisible();
 
@@ -123,6 +124,56 @@ test('a retry after a lost response creates one trip, with the latest values', a
 
   await expect(page.getByText('Trip created')).toBeVisible();
   expect(await listTrips(dispatch)).toMatchObject([{ passengerCount: 9 }]);
+});
+
+test('a retry after a lost response keeps the driver that another dispatcher assigned', async ({
+  backOffice: page,
+  dispatch,
+}) => {
+  await openPath(page, 'trips/new');
+  await fillTripForm(page);
+  await loseNextResponse(page, '**/dispatch/trips');
+  await getButton(page, 'Create trip').click();
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  const [trip] = await listTrips(dispatch);
+  await dispatch.post(`/dispatch/trips/${trip.id}/assign`, { driverId: dispatch.testDriver.id });
+
+  await getButton(page, 'Create trip').click();
+
+  await expect(page.getByText('Trip created for Marcus Okafor')).toBeVisible();
+});
+
+test('an edit whose response was lost is no conflict on retry', async ({
+  backOffice: page,
+  dispatch,
+}) => {
+  const trip = await dispatch.createTrip();
+  await openPath(page, `trips/${trip.id}/edit`);
+  await page.getByLabel('Passengers').fill('5');
+  // A poll uses the same URL, so the method selects the request.
+  await page.route(`**/trips/${trip.id}`, async (route) => {
+    if (route.request().method() !== 'PATCH') return route.continue();
+    const response = await route.fetch();
+    return response.ok() ? route.abort() : route.fulfill({ response });
+  });
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Trip saved')).toBeVisible();
+});
+
+test('Back after a saved edit leaves the trip’s page', async ({ backOffice: page, dispatch }) => {
+  const trip = await dispatch.createTrip();
+  await openPath(page, `trips/${trip.id}`);
+  await getLink(page, 'Edit').click();
+  await getButton(page, 'Save').click();
+  await expect(getLink(page, 'Edit')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'Trips', exact: true })).toBeVisible();
 });
 
 test('a conflicting edit is shown, and never overwritten', async ({

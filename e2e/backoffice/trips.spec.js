@@ -1,17 +1,18 @@
-import { readFile } from 'node:fs/promises';
-
 import { sampleTrips } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
 import { createDriverClient } from '../support/apiClients';
+import { holdRequests } from '../support/requests';
+import { getTimeFromNow } from '../support/time';
 import {
   chooseSuggestion,
+  createActiveDriver,
   drivers,
   getButton,
   getLink,
   getRow,
-  getTimeFromNow,
   listTrips,
   openPath,
+  readDownload,
   startTrip,
   uploadRoute,
 } from './support';
@@ -36,10 +37,56 @@ test('the list and its export follow the filters', async ({ backOffice: page, di
   await page.getByRole('searchbox').fill('airport');
   await expect(rows).toHaveText([/B-3/]);
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export CSV').click();
-  const csv = await readFile(await (await download).path(), 'utf8');
+  const csv = await readDownload(page, getButton(page, 'Export CSV'));
   expect(csv.match(/B-\d/g)).toEqual(['B-3']);
+});
+
+test('a filter that changes before the previous one has rendered keeps it', async ({
+  backOffice: page,
+}) => {
+  await openPath(page, 'trips');
+  await expect(page.getByText('No trips in this period')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'All', exact: true }).evaluate(async (radio) => {
+    radio.click();
+    await Promise.resolve();
+    const statusSelect = document.querySelector('select');
+    statusSelect.value = 'cancelled';
+    statusSelect.dispatchEvent(new Event('change', { bubbles: true }));
+  });
+
+  await expect(page).toHaveURL(/\?period=all&status=cancelled$/);
+});
+
+test('a filter that fails to load never shows the previous rows again', async ({
+  backOffice: page,
+  dispatch,
+}) => {
+  await dispatch.createTrip();
+  await openPath(page, 'trips');
+  await expect(getRow(page, 'Marcus Okafor')).toBeVisible();
+  await page.route('**/dispatch/trips?*', (route) => route.abort());
+  await page.getByLabel('Status').selectOption('Cancelled');
+  await expect(page.getByText('Couldn’t load the trips')).toBeVisible();
+  await holdRequests(page, '**/dispatch/trips?*');
+
+  await Promise.all([page.waitForRequest('**/dispatch/trips?*'), getButton(page, 'Retry').click()]);
+
+  await expect(page.getByText('Couldn’t load the trips')).toBeVisible();
+});
+
+test('a list that stays open past midnight stops calling its trips today’s', async ({
+  backOffice: page,
+  dispatch,
+}) => {
+  await dispatch.createTrip({ scheduledAt: '2030-06-03T23:00:00Z' });
+  await page.clock.install({ time: '2030-06-03T23:50:00Z' });
+  await openPath(page, 'trips?period=all');
+  await expect(getRow(page, 'Marcus Okafor')).toContainText('Today');
+
+  await page.clock.fastForward('15:00');
+
+  await expect(getRow(page, 'Marcus Okafor')).toContainText('Mon 3 Jun');
 });
 
 test('assigning warns of too few seats and of a nearby trip', async ({
@@ -52,6 +99,7 @@ test('assigning warns of too few seats and of a nearby trip', async ({
     passengerCount: 20,
     scheduledAt: getTimeFromNow(120),
   });
+  await openPath(page);
 
   await getButton(page, 'Assign driver').click();
   await expect(page.getByRole('combobox', { name: 'Driver' })).toBeFocused();
@@ -71,8 +119,7 @@ test('reassigning first shows what another dispatcher assigned meanwhile', async
   server,
   dispatch,
 }) => {
-  const { driver: lena } = await createDriverClient(server, drivers.lena);
-  await dispatch.setDriverStatus(lena.id, 'active');
+  const { driver: lena } = await createActiveDriver(server, dispatch, drivers.lena);
   const trip = await dispatch.createTrip({ driverId: null });
   await openPath(page, `trips/${trip.id}`);
   await getButton(page, 'Assign').click();
@@ -90,12 +137,12 @@ test('reassigning first shows what another dispatcher assigned meanwhile', async
   await expect(getRow(page, 'Assigned to Marcus Okafor')).toContainText('Dana Whitfield');
 });
 
-test('the detail page completes a trip at a stated time, and duplicates it', async ({
+test('a trip in progress is completed at a stated time', async ({
   backOffice: page,
   server,
   dispatch,
 }) => {
-  const trip = await dispatch.createTrip({ reference: 'B-1' });
+  const trip = await dispatch.createTrip();
   await startTrip(await createDriverClient(server), trip);
   const endTime = getTimeFromNow(-3).slice(0, 16);
   await openPath(page, `trips/${trip.id}`);
@@ -108,13 +155,26 @@ test('the detail page completes a trip at a stated time, and duplicates it', asy
   await getButton(page, 'Complete trip').click();
   await expect(page.getByText('Trip completed')).toBeVisible();
 
+  expect(await dispatch.getTrip(trip.id)).toMatchObject({
+    status: 'completed',
+    completedAt: `${endTime}:00Z`,
+  });
+});
+
+test('a duplicate copies the stops, but not the reference or the driver', async ({
+  backOffice: page,
+  dispatch,
+}) => {
+  const trip = await dispatch.createTrip({ reference: 'B-1' });
+  await openPath(page, `trips/${trip.id}`);
+
   await getLink(page, 'Duplicate').click();
   await page.getByLabel('Date', { exact: true }).fill('2090-06-03');
   await getButton(page, 'Create trip').click();
   await expect(page.getByText('Trip created')).toBeVisible();
 
   expect(await listTrips(dispatch)).toMatchObject([
-    { status: 'completed', completedAt: `${endTime}:00Z` },
+    { reference: 'B-1' },
     { status: 'unassigned', reference: null, ...sampleTrips.short },
   ]);
 });

@@ -1,14 +1,15 @@
 import { expect, test } from '../fixtures';
 import { PHONE_VIEWPORT } from '../support/captureScreen';
 import { PhonePage } from '../support/PhonePage';
+import { failNextRequest, overrideResponseFields } from '../support/requests';
 import {
+  captureBusyState,
   captureDialog,
   captureState,
   dismissToasts,
-  failNextRequest,
   openTrip,
   startOpenTrip,
-} from './accountSteps';
+} from './phoneSteps';
 
 const openRow = (phone, name) => phone.page.getByRole('button', { name }).click();
 
@@ -46,6 +47,13 @@ test('Profile, Change PIN, Tracking check and the location disclosure', async ({
   });
   await phone.getText('Featherstonehaugh').last().scrollIntoViewIfNeeded();
   await captureState(phone, 'profile-long-name', 'WB 02 AK');
+
+  await openRow(phone, 'Delete account');
+  await captureBusyState(phone, 'profile-delete-busy', {
+    label: 'Delete account',
+    urlPattern: '**/drivers/me',
+  });
+  await captureState(phone, 'phone-entry-after-deletion', 'Send code');
 });
 
 test('Contact support, alerts and conflicts', async ({ phone, dispatch }) => {
@@ -77,7 +85,10 @@ test('Contact support, alerts and conflicts', async ({ phone, dispatch }) => {
     closeLabel: 'Take a photo',
   });
   await failNextRequest(page, '**/tickets/*/attachment');
-  await phone.getButton('Send message').click();
+  await captureBusyState(phone, 'contact-support-busy', {
+    label: 'Send message',
+    urlPattern: '**/tickets',
+  });
   await captureState(phone, 'contact-support-photo-failed', 'the photo wasn’t');
   await dismissToasts(phone);
   await phone.getButton('Send message').click();
@@ -116,10 +127,7 @@ test('missing support contacts and the recovery screen', async ({ page, server, 
   await captureState(phone, 'contact-support-no-contacts', 'Couldn’t load the support contacts');
   await phone.getButton('Back').click();
 
-  await page.route(`${server.url}/history?*`, async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: { ...(await response.json()), trips: [null] } });
-  });
+  await overrideResponseFields(page, `${server.url}/history?*`, { trips: [null] });
   await phone.openTab('History');
   await captureState(phone, 'recovery', 'Reload to carry on.');
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import testLogins from '../../dev/testLogins.json';
 import { seedMorning } from '../backoffice/seedMorning';
 import {
+  attachPhoto,
   chooseSuggestion,
   fillTripForm,
   getButton,
@@ -10,10 +11,12 @@ import {
   getRow,
   openPath,
   openSection,
+  refetchData,
   uploadCsv,
 } from '../backoffice/support';
 import { expect, test } from '../fixtures';
-import { captureBackOfficeScreen } from '../support/captureScreen';
+import { captureBackOfficeScreen, DESKTOP_VIEWPORT } from '../support/captureScreen';
+import { holdNextRequest, holdRequests } from '../support/requests';
 
 const DATA_ROUTES = /\/dispatch\/(?!me|config)/;
 const CSV_HEADER = 'date,time,pickup,dropoff,passengers,reference,driver';
@@ -40,30 +43,31 @@ test('sign-in, and the loading, error and empty states of each page', async ({
   desktop: page,
   server,
 }) => {
-  await page.goto(`${server.url}/backoffice/`);
+  await openPath(page);
   await captureState(page, 'sign-in', 'Forgot your password?');
   await page.getByLabel('Email').fill(testLogins.dispatcher.email);
   await page.getByLabel('Password').fill('wrong-password');
   await getButton(page, 'Sign in').click();
   await captureState(page, 'sign-in-refused', 'don’t match');
   await page.getByLabel('Password').fill(testLogins.dispatcher.password);
+  const releaseRequest = await holdNextRequest(page, '**/dispatch/login');
   await getButton(page, 'Sign in').click();
+  await expect(getButton(page, 'Sign in')).toBeDisabled();
+  await captureBackOfficeScreen(page, 'sign-in-busy');
+  releaseRequest();
   await expect(page.getByText('Connected')).toBeVisible();
   await server.runQuery('DELETE FROM drivers');
 
   for (const [name, [path, subject, emptyTitle]] of Object.entries(PAGES)) {
-    await page.route(DATA_ROUTES, () => {});
+    const failRequests = await holdRequests(page, DATA_ROUTES);
     await openPath(page, path);
     await captureState(page, `${name}-loading`, `Loading ${subject}`);
 
-    await page.route(DATA_ROUTES, (route) =>
-      route.fulfill({ status: 503, json: { error: { code: 'unavailable', message: 'Test' } } }),
-    );
-    await page.reload();
+    failRequests();
     await captureState(page, `${name}-error`, `Couldn’t load ${subject}`);
 
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
-    await page.reload();
+    await page.unroute(DATA_ROUTES);
+    await refetchData(page);
     await captureState(page, `${name}-empty`, emptyTitle);
   }
 
@@ -77,6 +81,7 @@ test('sign-in, and the loading, error and empty states of each page', async ({
 
 test('the live board and trips', async ({ backOffice: page, server, dispatch }) => {
   const { drivenTrip, completedTrip, lateTrip } = await seedMorning(server, dispatch);
+  await openPath(page);
   await captureState(page, 'board', 'Flight cancelled');
   await page.getByRole('img', { name: 'Marcus Okafor' }).click();
   await captureState(page, 'board-selected', 'Seen');
@@ -89,11 +94,26 @@ test('the live board and trips', async ({ backOffice: page, server, dispatch }) 
   await getButton(page, 'Cancel').click();
 
   await page.route(DATA_ROUTES, (route) => route.abort());
+  await refetchData(page);
   await captureState(page, 'board-reconnecting', 'Reconnecting');
+  await page.context().setOffline(true);
+  await captureState(page, 'board-offline', 'Offline');
+  await page.context().setOffline(false);
   await page.unroute(DATA_ROUTES);
+
+  const board = await dispatch.get('/dispatch/board');
+  await page.route('**/dispatch/board', (route) =>
+    route.fulfill({ json: { ...board, trips: board.trips.slice(0, 3) } }),
+  );
+  await refetchData(page);
+  await captureState(page, 'board-overflow', 'more upcoming trips');
 
   await openPath(page, 'trips?period=all');
   await captureState(page, 'trips', 'B-2041');
+  await page.route(DATA_ROUTES, (route) => route.abort());
+  await refetchData(page);
+  await captureState(page, 'trips-stale', 'Not updated since');
+  await page.unroute(DATA_ROUTES);
   await page.getByRole('radio', { name: 'Dates' }).click();
   await page.getByRole('searchbox').fill('nowhere');
   await captureState(page, 'trips-no-match', 'No trips match');
@@ -137,6 +157,7 @@ test('the live board and trips', async ({ backOffice: page, server, dispatch }) 
   await captureState(page, 'trip-new-repeated-time', 'This time occurs twice');
 
   await server.runQuery('DELETE FROM dispatcher_sessions');
+  await refetchData(page);
   await captureState(page, 'session-expired', 'Your session expired');
 });
 
@@ -197,10 +218,16 @@ test('import, drivers, stops and tickets', async ({ backOffice: page, server, di
     message: 'The pin is on the wrong side of the block. The coach bay is on Quay Street.',
     tripId: drivenTrip.id,
   });
-  await marcus.context.put(`/tickets/${ticket.id}/attachment`, {
-    data: mapPicture,
-    headers: { 'Content-Type': 'image/png' },
-  });
+  await attachPhoto(marcus, ticket, mapPicture);
   await openSection(page, 'Tickets');
   await captureState(page, 'tickets', 'Close ticket');
+});
+
+// React logs a render error, so this test has its own page, whose console is not checked.
+test('the render-error page', async ({ page, dispatch }) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await page.context().addCookies((await dispatch.context.storageState()).cookies);
+  await page.route('**/dispatch/stops', (route) => route.fulfill({ json: { stops: [null] } }));
+  await openPath(page, 'stops');
+  await captureState(page, 'render-error', 'This page stopped working');
 });

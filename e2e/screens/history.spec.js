@@ -1,9 +1,9 @@
 import { sampleTrips } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
-import { holdRequests } from '../support/holdRequests';
-import { getMorningTimeZone } from '../support/timeZones';
-import { captureState } from './accountSteps';
+import { holdRequests, overrideResponseFields } from '../support/requests';
+import { getMorningTimeZone, getTimeFromNow } from '../support/time';
+import { captureState } from './phoneSteps';
 
 const HISTORY_URL = '**/history?*';
 
@@ -73,6 +73,28 @@ test('History while loading, failed, empty, full and offline', async ({
 
   await page.getByTestId('history-row').first().click();
   await captureState(phone, 'finished-trip-route-error', 'Couldn’t load the driven route');
+});
+
+test('Finished trip while loading and failed', async ({ phone, server, dispatch }) => {
+  const { page } = phone;
+  await insertEndedTrips(server, dispatch.testDriver.id, { tripCount: 1, intervalMinutes: 0 });
+  // The screen requests its trip only when neither History's pages nor the phone's cache have it.
+  await overrideResponseFields(page, HISTORY_URL, { trips: [] });
+  const failRequests = await holdRequests(page, '**/trips/*');
+  await phone.signIn();
+  await phone.openTab('History');
+  await page.getByTestId('history-row').click();
+
+  // A sync three days later expires the cached trip.
+  await overrideResponseFields(page, '**/trips?*', {
+    nextUpdatedSince: getTimeFromNow(3 * 24 * 60),
+  });
+  await phone.returnToForeground();
+  await expect(page.getByRole('progressbar', { name: 'Loading trip', exact: true })).toBeVisible();
+  await capturePhoneScreen(page, 'finished-trip-loading');
+
+  failRequests();
+  await captureState(phone, 'finished-trip-error', 'Couldn’t load this trip');
 });
 
 test('a History of 2,000 trips loads further pages and mounts few rows', async ({

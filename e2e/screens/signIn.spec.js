@@ -1,12 +1,7 @@
 import testLogins from '../../dev/testLogins.json';
 import { expect, test } from '../fixtures';
-import {
-  captureDialog,
-  captureState,
-  dismissToasts,
-  failNextRequest,
-  holdNextRequest,
-} from './accountSteps';
+import { failNextRequest } from '../support/requests';
+import { captureBusyState, captureDialog, captureState, dismissToasts } from './phoneSteps';
 
 const NEW_PHONE = '+14155550177';
 const WRONG_PIN = '1111';
@@ -26,11 +21,10 @@ test('sign-in, registration and PIN setup', async ({ phone, server }) => {
   await phoneField.fill(NEW_PHONE);
   await captureState(phone, 'phone-entry', 'Start with + and your country code.');
 
-  const releaseRequest = await holdNextRequest(page, '**/auth/code');
-  await phone.getButton('Send code').click();
-  await expect(phone.getButton('Send code')).toBeDisabled();
-  await captureState(phone, 'phone-entry-busy', 'Send code');
-  releaseRequest();
+  await captureBusyState(phone, 'phone-entry-busy', {
+    label: 'Send code',
+    urlPattern: '**/auth/code',
+  });
 
   await codeField.fill('4829');
   await captureState(phone, 'code-entry', 'Resend code in');
@@ -39,17 +33,20 @@ test('sign-in, registration and PIN setup', async ({ phone, server }) => {
   await phone.getButton('Verify').click();
   await captureState(phone, 'code-entry-wrong', 'That code is wrong');
   await codeField.fill(code);
-  await phone.getButton('Verify').click();
+  await captureBusyState(phone, 'code-entry-busy', {
+    label: 'Verify',
+    urlPattern: '**/auth/verify',
+  });
 
   await phone.getButton('Register').click();
   await captureState(phone, 'registration-errors', 'Enter your full name.');
-  await page.getByRole('textbox', { name: 'Full name' }).fill('Priya Raman');
-  await page.getByRole('textbox', { name: 'Vehicle plate' }).fill('7ABC123');
-  await page.getByRole('textbox', { name: 'Vehicle seats' }).fill('12');
-  await page.getByRole('checkbox').click();
+  await phone.fillRegistration({ name: 'Priya Raman', plate: '7ABC123', seats: 12 });
   await captureState(phone, 'registration', 'Passenger seats');
   await captureDialog(phone, 'registration-leave', { openLabel: 'Back', closeLabel: 'Stay' });
-  await phone.getButton('Register').click();
+  await captureBusyState(phone, 'registration-busy', {
+    label: 'Register',
+    urlPattern: '**/drivers',
+  });
 
   await captureState(phone, 'pin-setup', 'Create a PIN');
   await phone.enterPin();

@@ -1,9 +1,9 @@
 import { sampleStops, sampleTrips } from '../../dev/simulation/sampleTrips';
 import { expect, test } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
-import { holdRequests } from '../support/holdRequests';
-import { getMorningTimeZone } from '../support/timeZones';
-import { captureState, dismissToasts, openTrip } from './accountSteps';
+import { holdRequests } from '../support/requests';
+import { getMorningTimeZone, getTimeFromNow } from '../support/time';
+import { captureState, dismissToasts, openTrip } from './phoneSteps';
 
 const MINUTE_MS = 60_000;
 const TRIP_SYNC_URL = /\/trips(\?|$)/;
@@ -24,8 +24,6 @@ const longTextTrip = {
   reference: 'BK-2027-004471',
   notes: 'Two wheelchair users and a guide dog. Call the concierge five minutes before you arrive.',
 };
-
-const getTimeFromNow = (minutes) => new Date(Date.now() + minutes * MINUTE_MS).toISOString();
 
 /** Makes the trip in progress `minutes` older, on the phone and on the server. */
 async function skipDrivingTime(phone, minutes) {
@@ -68,8 +66,7 @@ test('the lists while loading, failed, empty, full and offline', async ({ phone,
   await capturePhoneScreen(page, 'trips-error');
 
   await page.unroute(TRIP_SYNC_URL);
-  await phone.callControl('setForeground', false);
-  await phone.callControl('setForeground', true);
+  await phone.returnToForeground();
   await captureState(phone, 'trips-empty', 'No trips assigned');
 
   await phone.openTab('Home');
@@ -192,8 +189,7 @@ test('a completion that the server keeps refusing', async ({ phone, dispatch }) 
 
   // Each return to the foreground is one more attempt.
   await expect(async () => {
-    await phone.callControl('setForeground', false);
-    await phone.callControl('setForeground', true);
+    await phone.returnToForeground();
     await expect(phone.getButton('Retry now')).toBeVisible({ timeout: 50 });
   }).toPass({ intervals: [0] });
   await capturePhoneScreen(page, 'finished-trip-stalled');

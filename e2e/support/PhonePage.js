@@ -39,6 +39,12 @@ export class PhonePage {
     });
   }
 
+  /** A return to the foreground makes the app send its queue and fetch its trips at once. */
+  async returnToForeground() {
+    await this.callControl('setForeground', false);
+    await this.callControl('setForeground', true);
+  }
+
   getDeviceState() {
     return this.page.evaluate(() => window.simulatedPhone.store.getState());
   }
@@ -51,6 +57,13 @@ export class PhonePage {
       .getByRole('textbox', { name: /code/i })
       .fill(await this.server.getLatestCode(phone));
     await this.getButton('Verify').click();
+  }
+
+  async fillRegistration({ name, plate, seats }) {
+    await this.page.getByRole('textbox', { name: 'Full name' }).fill(name);
+    await this.page.getByRole('textbox', { name: 'Vehicle plate' }).fill(plate);
+    await this.page.getByRole('textbox', { name: 'Vehicle seats' }).fill(String(seats));
+    await this.page.getByRole('checkbox').click();
   }
 
   async enterPin(pin = TEST_PIN) {

@@ -2,8 +2,7 @@ import { request } from '@playwright/test';
 
 import { sampleTrips } from '../../dev/simulation/sampleTrips';
 import testLogins from '../../dev/testLogins.json';
-
-const MINUTE_MS = 60_000;
+import { getTimeFromNow } from './time';
 
 async function createClient(server, extraHTTPHeaders) {
   const context = await request.newContext({
@@ -40,7 +39,7 @@ export async function createDispatchClient(server) {
       client.post('/dispatch/trips', {
         ...sampleTrips.short,
         driverId: testDriver.id,
-        scheduledAt: new Date(Date.now() + 20 * MINUTE_MS).toISOString(),
+        scheduledAt: getTimeFromNow(20),
         ...fields,
       }),
     getTrip: (tripId) => client.get(`/dispatch/trips/${tripId}`),

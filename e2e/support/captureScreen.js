@@ -13,7 +13,10 @@ const LAYOUT_DELAY_MS = 400;
 async function expectNoSeriousViolation(page, name) {
   // Retried because text that is still fading in has too little contrast.
   await expect(async () => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const { violations } = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
+      .analyze();
     const seriousViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { addMinutes } from 'date-fns';
 
+import { useTimeFormat } from '../context/TimeFormatContext';
 import { listTrips } from '../services/tripApi';
 import { getAssignmentWarnings } from '../utils/assignmentWarnings';
-import { useTimeFormat } from './useTimeFormat';
 
 const NEARBY_WINDOW_MIN = 60;
 

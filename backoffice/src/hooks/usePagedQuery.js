@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { getPollingOptions } from '../services/queryClient';
 
@@ -12,7 +12,8 @@ export function usePagedQuery({ itemsKey, params, fetchPage, enabled = true }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page[itemsKey]),
-    placeholderData: keepPreviousData,
+    // The previous rows stay while new `params` load. An empty list would pass for their result.
+    placeholderData: (previous) => (previous?.pages[0][itemsKey].length ? previous : undefined),
     enabled,
     ...getPollingOptions(POLL_INTERVAL_MS),
   });

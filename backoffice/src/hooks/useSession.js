@@ -4,6 +4,13 @@ import { getConfig } from '../services/configApi';
 import { isSessionError, sessionKey } from '../services/queryClient';
 import { getCurrentDispatcher, signIn, signOut } from '../services/sessionApi';
 
+// A page load discards all cached data.
+const loadSignInPage = () => window.location.replace(import.meta.env.BASE_URL);
+
+// Tabs share the session, so signing out in one also clears the others.
+const signOutChannel = new BroadcastChannel('signOut');
+signOutChannel.addEventListener('message', loadSignInPage);
+
 async function createSession(dispatcher) {
   return { dispatcher, config: await getConfig(), isExpired: false };
 }
@@ -35,7 +42,9 @@ export function useSignIn() {
 export function useSignOut() {
   return useMutation({
     mutationFn: signOut,
-    // A page load discards all cached data.
-    onSuccess: () => window.location.assign(import.meta.env.BASE_URL),
+    onSuccess: () => {
+      signOutChannel.postMessage(null);
+      loadSignInPage();
+    },
   });
 }

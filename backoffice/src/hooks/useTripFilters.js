@@ -12,7 +12,9 @@ export function useTripFilters() {
   const filters = parseTripFilters(searchParams);
 
   function changeFilters(changes) {
-    const entries = Object.entries({ ...Object.fromEntries(searchParams), ...changes });
+    // `searchParams` lags until the previous change has rendered, and would undo that change.
+    const currentParams = new URLSearchParams(window.location.search);
+    const entries = Object.entries({ ...Object.fromEntries(currentParams), ...changes });
     setSearchParams(
       entries.filter(([, value]) => value),
       { replace: true },

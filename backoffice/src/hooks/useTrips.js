@@ -52,8 +52,6 @@ export function useTripMutation(mutationFn) {
   return useMutation({
     mutationFn,
     onSuccess: (trip) => queryClient.setQueryData(getTripKey(trip.id), (cached) => cached && trip),
-    onError: (error) =>
-      error.trip && queryClient.invalidateQueries({ queryKey: getTripKey(error.trip.id) }),
   });
 }
 

@@ -26,7 +26,8 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({
     onError: markSessionExpired,
     // Most changes affect several resources: a suspension changes trips, the board and its counts.
-    onSuccess: () => {
+    // A failed request may have been applied too, or refused because the data on screen is stale.
+    onSettled: () => {
       queryClient.invalidateQueries();
     },
   }),

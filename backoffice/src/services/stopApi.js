@@ -4,8 +4,10 @@ import { apiClient } from './apiClient';
 /** @returns {Promise<SavedStopList>} */
 export const listStops = () => apiClient.get('/stops');
 
-/** @param {SavedStopRequest & { id?: string }} request Without `id`, the stop is created. */
-export const saveStop = ({ id, ...stop }) =>
-  id ? apiClient.put(`/stops/${id}`, stop) : apiClient.post('/stops', stop);
+/** @param {SavedStopRequest} request */
+export const createStop = (request) => apiClient.post('/stops', request);
+
+/** @param {SavedStopRequest & { id: string }} request */
+export const replaceStop = ({ id, ...stop }) => apiClient.put(`/stops/${id}`, stop);
 
 export const deleteStop = (id) => apiClient.delete(`/stops/${id}`);

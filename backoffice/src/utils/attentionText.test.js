@@ -10,10 +10,11 @@ const baseItem = {
 };
 
 const describeItem = (fields) =>
-  describeAttentionItem({ ...baseItem, ...fields }, createTimeFormat('UTC', true), NOW);
-
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.useRealTimers());
+  describeAttentionItem(
+    { ...baseItem, ...fields },
+    createTimeFormat({ timeZone: 'UTC', today: '2027-01-12', uses24HourClock: true }),
+    NOW,
+  );
 
 test.each([
   ['unassigned', '08:20 trip has no driver', 'Pickup in 8 min'],

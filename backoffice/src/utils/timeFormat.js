@@ -1,11 +1,14 @@
 import { TZDate, tzName } from '@date-fns/tz';
-import { format, isSameDay, isSameYear } from 'date-fns';
+import { format } from 'date-fns';
 
 import { formatClockTime } from '../../../src/utils/formatTime';
 import { findOccurrences, toWallTime } from './wallTime';
 
-/** Formatters for `timeZone`. Each takes epoch milliseconds or an RFC 3339 string. */
-export function createTimeFormat(timeZone, uses24HourClock) {
+/**
+ * Formatters for `timeZone`, whose current date is `today` ("2027-01-12"). Each takes epoch
+ * milliseconds or an RFC 3339 string.
+ */
+export function createTimeFormat({ timeZone, today, uses24HourClock }) {
   const toZonedDate = (instant) => new TZDate(instant, timeZone);
   const getAbbreviation = (instant) => tzName(timeZone, new Date(instant), 'short');
 
@@ -19,10 +22,10 @@ export function createTimeFormat(timeZone, uses24HourClock) {
   /** "Tue 12 Jan" in the current year, otherwise "31 Dec 2026". */
   function formatDate(instant) {
     const date = toZonedDate(instant);
-    return format(date, isSameYear(date, Date.now()) ? 'EEE d MMM' : 'd MMM yyyy');
+    return format(date, today.startsWith(format(date, 'yyyy')) ? 'EEE d MMM' : 'd MMM yyyy');
   }
 
-  const isToday = (instant) => isSameDay(toZonedDate(instant), Date.now());
+  const isToday = (instant) => toWallTime(instant, timeZone).date === today;
 
   const formatDateTime = (instant) => `${formatDate(instant)}, ${formatTime(instant)}`;
 

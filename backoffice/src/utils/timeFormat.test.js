@@ -1,9 +1,7 @@
 import { createTimeFormat } from './timeFormat';
 
-const timeFormat = createTimeFormat('America/Los_Angeles', true);
-
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-13T02:00:00Z') }));
-afterEach(() => jest.useRealTimers());
+const options = { today: '2027-01-12', uses24HourClock: true };
+const timeFormat = createTimeFormat({ ...options, timeZone: 'America/Los_Angeles' });
 
 test('formats the time in the operator’s zone', () => {
   expect(timeFormat.formatTime('2027-01-12T16:10:00Z')).toBe('08:10');
@@ -24,6 +22,6 @@ test('includes a year other than the current one', () => {
 });
 
 test('labels the zone', () => {
-  expect(timeFormat.formatZoneLabel()).toBe('Los Angeles (PST)');
-  expect(createTimeFormat('UTC', true).formatZoneLabel()).toBe('UTC');
+  expect(timeFormat.formatZoneLabel('2027-01-12T16:10:00Z')).toBe('Los Angeles (PST)');
+  expect(createTimeFormat({ ...options, timeZone: 'UTC' }).formatZoneLabel()).toBe('UTC');
 });

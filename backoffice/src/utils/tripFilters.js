@@ -11,6 +11,10 @@ export const PERIODS = [
   { value: 'custom', label: 'Dates', order: 'asc' },
 ];
 
+/** The status filter for every trip that has yet to start. */
+export const NOT_STARTED_FILTER = 'not_started';
+const NOT_STARTED_STATUSES = ['unassigned', 'assigned', 'accepted'];
+
 /** Reads the filters from the page's URL. Without a chosen period, a search covers all dates. */
 export function parseTripFilters(searchParams) {
   const getValue = (name) => searchParams.get(name) ?? '';
@@ -42,7 +46,8 @@ export function getTripListParams(filters, timeZone, now) {
   const isCustom = period.value === 'custom';
   return {
     q: filters.search || undefined,
-    status: filters.status || undefined,
+    status:
+      filters.status === NOT_STARTED_FILTER ? NOT_STARTED_STATUSES : filters.status || undefined,
     driverId: filters.driverId || undefined,
     from: isCustom
       ? getDayStart(parseDate(filters.firstDate), 0)

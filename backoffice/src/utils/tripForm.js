@@ -69,3 +69,21 @@ export function getChangedFields(baseValues, values, timeZone) {
     ).map((name) => [name, fields[name]]),
   );
 }
+
+export const getDriverId = (values) => values.driver?.id ?? null;
+
+/**
+ * The last of `attempts`, the values that one form has submitted. A field of `storedValues` that
+ * matches no attempt was set by another dispatcher, and is kept.
+ */
+export function getRetryValues(storedValues, attempts, timeZone) {
+  const values = { ...attempts.at(-1) };
+  const differences = attempts.map((attempt) => getChangedFields(attempt, storedValues, timeZone));
+  for (const name of EDITABLE_FIELDS) {
+    if (differences.every((fields) => name in fields)) values[name] = storedValues[name];
+  }
+  if (!attempts.map(getDriverId).includes(getDriverId(storedValues))) {
+    values.driver = storedValues.driver;
+  }
+  return values;
+}

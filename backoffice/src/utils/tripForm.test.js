@@ -1,4 +1,4 @@
-import { getChangedFields, toDuplicateFormValues, toFormValues } from './tripForm';
+import { getChangedFields, getRetryValues, toDuplicateFormValues, toFormValues } from './tripForm';
 
 const TIME_ZONE = 'Europe/Berlin';
 const trip = {
@@ -37,4 +37,14 @@ test('leaves the date, reference and driver out of a duplicate', () => {
     reference: '',
     driver: null,
   });
+});
+
+test('a retry applies what was edited since the stored attempt', () => {
+  const editedValues = { ...baseValues, passengerCount: 9, driver: null };
+  expect(getRetryValues(baseValues, [baseValues, editedValues], TIME_ZONE)).toEqual(editedValues);
+});
+
+test('a retry keeps what another dispatcher changed in the stored trip', () => {
+  const storedValues = { ...baseValues, notes: 'Wheelchair user', driver: { id: 'driver-2' } };
+  expect(getRetryValues(storedValues, [baseValues, baseValues], TIME_ZONE)).toEqual(storedValues);
 });

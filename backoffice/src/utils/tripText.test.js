@@ -5,9 +5,6 @@ import { describeDelivery, describeProgress } from './tripText';
 
 const NOW = Date.parse('2027-01-12T08:12:00Z');
 
-beforeEach(() => jest.useFakeTimers({ now: NOW }));
-afterEach(() => jest.useRealTimers());
-
 describe('describeProgress', () => {
   const drivenTrip = {
     status: 'in_progress',
@@ -50,7 +47,11 @@ describe('describeProgress', () => {
 });
 
 describe('describeDelivery', () => {
-  const timeFormat = createTimeFormat('UTC', true);
+  const timeFormat = createTimeFormat({
+    timeZone: 'UTC',
+    today: '2027-01-12',
+    uses24HourClock: true,
+  });
 
   test('says when the SMS for an undelivered change went out', () => {
     const trip = { driver: {}, isDelivered: false, reminderSentAt: '2027-01-12T08:02:00Z' };

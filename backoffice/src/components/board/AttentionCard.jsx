@@ -11,8 +11,8 @@ import {
 import { memo } from 'react';
 import { Link } from 'react-router';
 
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useDismissAttentionItem } from '../../hooks/useAttention';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { describeAttentionItem, isUndeliveredWithdrawal } from '../../utils/attentionText';
 import { showErrorToast } from '../../utils/errorMessage';
 import Banner from '../common/Banner';

@@ -2,15 +2,12 @@ import { clsx } from 'clsx';
 import { memo } from 'react';
 
 import { formatRoute } from '../../utils/tripText';
-import DriverCell from '../trips/DriverCell';
-import PickupTimeCell from '../trips/PickupTimeCell';
-import TripStatusBadge from '../trips/TripStatusBadge';
+import TripCells from '../trips/TripCells';
 
 function BoardRow({ trip, progressText, isProblem, isSelected, onSelect, onAssign }) {
   return (
     <tr className={clsx('relative', isSelected ? 'selected-row' : 'hover:bg-white/[0.03]')}>
-      <PickupTimeCell scheduledAt={trip.scheduledAt} isTodayImplied />
-      <td>
+      <TripCells trip={trip} isTodayImplied onAssign={onAssign}>
         <button
           type="button"
           aria-pressed={isSelected}
@@ -19,12 +16,7 @@ function BoardRow({ trip, progressText, isProblem, isSelected, onSelect, onAssig
         >
           {formatRoute(trip)}
         </button>
-      </td>
-      <td>{trip.passengerCount}</td>
-      <DriverCell trip={trip} onAssign={onAssign} />
-      <td>
-        <TripStatusBadge status={trip.status} />
-      </td>
+      </TripCells>
       <td className={isProblem ? 'text-danger' : undefined}>
         <span className="line-clamp-2 text-balance">{progressText}</span>
       </td>

@@ -1,11 +1,11 @@
 import { busOutline } from 'ionicons/icons';
-import { Link } from 'react-router';
 
 import { useNow } from '../../hooks/useNow';
 import { describeProgress } from '../../utils/tripText';
 import DataTable from '../common/DataTable';
 import EmptyState from '../common/EmptyState';
 import { TRIP_COLUMNS } from '../trips/tripColumns';
+import BoardOverflowNotice from './BoardOverflowNotice';
 import BoardRow from './BoardRow';
 
 const COLUMNS = [
@@ -27,31 +27,25 @@ export default function BoardTable({ board, vehicles, selectedTripId, onSelect, 
     );
   }
 
-  const footer = board.tripCount > board.trips.length && (
-    <p className="border-t p-3 text-center text-caption text-textSecondary">
-      Showing {board.trips.length} of {board.tripCount} trips.{' '}
-      <Link to="/trips" className="text-link underline">
-        See the rest in Trips
-      </Link>
-    </p>
-  );
-
   return (
-    <DataTable label="Today’s trips" columns={COLUMNS} footer={footer}>
-      {board.trips.map((trip) => {
-        const progress = describeProgress(trip, vehicles.get(trip.id), now);
-        return (
-          <BoardRow
-            key={trip.id}
-            trip={trip}
-            progressText={progress.text}
-            isProblem={progress.isProblem}
-            isSelected={trip.id === selectedTripId}
-            onSelect={onSelect}
-            onAssign={onAssign}
-          />
-        );
-      })}
-    </DataTable>
+    <>
+      <DataTable label="Today’s trips" columns={COLUMNS}>
+        {board.trips.map((trip) => {
+          const progress = describeProgress(trip, vehicles.get(trip.id), now);
+          return (
+            <BoardRow
+              key={trip.id}
+              trip={trip}
+              progressText={progress.text}
+              isProblem={progress.isProblem}
+              isSelected={trip.id === selectedTripId}
+              onSelect={onSelect}
+              onAssign={onAssign}
+            />
+          );
+        })}
+      </DataTable>
+      <BoardOverflowNotice board={board} />
+    </>
   );
 }

@@ -1,5 +1,5 @@
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useIsOnline } from '../../hooks/useBoard';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import Badge from '../common/Badge';
 
 function getConnectionState({ isOnline, isFailing, updatedAt }) {

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 
+import { isRepeatedClick } from '../../utils/doubleClick';
 import Icon from './Icon';
 import Spinner from './Spinner';
 
@@ -14,7 +15,7 @@ const SIZE_CLASSES = {
   small: 'h-9 px-4 text-[14px]',
 };
 
-/** A pill button, or with `as` a link that looks like one. It ignores clicks while `isBusy`. */
+/** A pill button, or with `as` a link. It ignores a repeated click, and any while `isBusy`. */
 export default function Button({
   as: Component = 'button',
   variant = 'secondary',
@@ -26,12 +27,17 @@ export default function Button({
   onClick,
   ...props
 }) {
+  function handleClick(event) {
+    if (isBusy || isRepeatedClick(event)) event.preventDefault();
+    else onClick?.(event);
+  }
+
   return (
     <Component
       type={Component === 'button' ? 'button' : undefined}
       // Unlike `disabled`, this keeps the keyboard focus on the button.
       aria-disabled={isBusy || undefined}
-      onClick={isBusy ? (event) => event.preventDefault() : onClick}
+      onClick={handleClick}
       className={clsx(
         'inline-flex shrink-0 items-center justify-center gap-2 whitespace-nowrap rounded-full font-bold transition',
         'hover:brightness-110 disabled:pointer-events-none disabled:opacity-50 motion-safe:active:scale-[0.97]',

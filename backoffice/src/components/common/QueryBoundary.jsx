@@ -13,8 +13,8 @@ export default function QueryBoundary({ query, subject, isCompact, children }) {
   const [lastError, setLastError] = useState(null);
   if (query.error && query.error !== lastError) setLastError(query.error);
 
-  if (query.data !== undefined) return children(query.data);
-  if (lastError && isFailing(query)) {
+  const hasOwnData = query.data !== undefined && !query.isPlaceholderData;
+  if (!hasOwnData && lastError && isFailing(query)) {
     return (
       <ErrorState
         subject={subject}
@@ -24,5 +24,6 @@ export default function QueryBoundary({ query, subject, isCompact, children }) {
       />
     );
   }
+  if (query.data !== undefined) return children(query.data);
   return <Skeleton subject={subject} rowCount={isCompact ? 3 : 6} />;
 }

@@ -22,7 +22,6 @@ export default function SearchSelect({
   onSearch,
   options,
   notes,
-
   ...inputProps
 }) {
   const allNotes =

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { findOccurrences } from '../../utils/wallTime';
 import TextField from './TextField';
 

@@ -4,8 +4,8 @@ import { toast } from 'react-hot-toast/headless';
 import { Link } from 'react-router';
 
 import { formatCount } from '../../../../src/utils/formatCount';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useUpdateDriver } from '../../hooks/useDrivers';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { showErrorToast } from '../../utils/errorMessage';
 import Badge from '../common/Badge';
 import Button from '../common/Button';

@@ -3,6 +3,7 @@ import { toast } from 'react-hot-toast/headless';
 
 import apiConstraints from '../../../../src/services/apiConstraints.json';
 import { useUpdateDriver } from '../../hooks/useDrivers';
+import { getEditedFields } from '../../utils/editedFields';
 import { getIntegerRules, getTextRules } from '../../utils/formRules';
 import FormDialog from '../common/FormDialog';
 import TextField from '../common/TextField';
@@ -18,12 +19,12 @@ export default function EditDriverDialog({ driver, onClose }) {
 
   function submitValues(values) {
     // Only edited fields are sent, so that another dispatcher's edit of the rest is kept.
-    const changes = Object.entries(values).filter(([name, value]) => value !== driver[name]);
+    const changes = getEditedFields(driver, values);
     const onSuccess = () => {
       toast.success('Driver saved');
       onClose();
     };
-    updateDriver.mutate({ id: driver.id, ...Object.fromEntries(changes) }, { onSuccess });
+    updateDriver.mutate({ id: driver.id, ...changes }, { onSuccess });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { downloadOutline } from 'ionicons/icons';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import Button from '../common/Button';
 
 const TEMPLATE_URL = `${import.meta.env.BASE_URL}amberline-trips-template.csv`;

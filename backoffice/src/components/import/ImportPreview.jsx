@@ -53,7 +53,6 @@ export default function ImportPreview({ upload }) {
         toast.success(`${formatCount(trips.length, 'trip')} imported`);
         navigate('/trips', { replace: true });
       },
-      onError: (error) => error.code === 'invalid_import' && preview.refetch(),
     });
   }
 

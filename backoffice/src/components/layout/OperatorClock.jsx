@@ -1,5 +1,5 @@
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useNow } from '../../hooks/useNow';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 export default function OperatorClock() {
   const now = useNow(1000);

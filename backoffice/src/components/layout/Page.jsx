@@ -7,7 +7,9 @@ import IconButton from '../common/IconButton';
 /** A page's header and full-height body. `backTo` is the fallback when there is no history. */
 export default function Page({ title, badge, actions, backTo, children }) {
   const navigate = useNavigate();
-  const isFirstEntry = useLocation().key === 'default';
+  const { key, state } = useLocation();
+  // A saved form is replaced by its trip's page, and the entry before it is often that same page.
+  const hasPreviousPage = key !== 'default' && !state?.isSaved;
   const attentionCount = useAttention().data?.itemCount;
   const titlePrefix = attentionCount > 0 ? `(${attentionCount}) ` : '';
 
@@ -20,7 +22,7 @@ export default function Page({ title, badge, actions, backTo, children }) {
             icon={arrowBack}
             label="Back"
             className="size-11 border bg-surfaceRaised hover:bg-surfaceControl"
-            onClick={() => navigate(isFirstEntry ? backTo : -1)}
+            onClick={() => navigate(hasPreviousPage ? -1 : backTo)}
           />
         )}
         <h1 className="truncate text-title">{title}</h1>

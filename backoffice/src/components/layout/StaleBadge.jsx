@@ -1,6 +1,6 @@
 import { cloudOfflineOutline } from 'ionicons/icons';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import Badge from '../common/Badge';
 
 /** Says how old the data on screen is while `query` cannot be refreshed. */

@@ -1,6 +1,7 @@
 import { Dialog } from '@headlessui/react';
 
 import { ConfigContext } from '../../context/ConfigContext';
+import { TimeFormatProvider } from '../../context/TimeFormatContext';
 import { useSession } from '../../hooks/useSession';
 import SignInPage from '../../pages/SignInPage';
 import ErrorState from '../common/ErrorState';
@@ -32,7 +33,9 @@ export default function SessionGate() {
   // After expiry the pages stay mounted behind the sign-in form, so their forms keep their values.
   return (
     <ConfigContext value={session.config}>
-      <AppLayout />
+      <TimeFormatProvider>
+        <AppLayout />
+      </TimeFormatProvider>
       {session.isExpired && (
         <Dialog
           open

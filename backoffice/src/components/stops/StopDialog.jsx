@@ -62,7 +62,10 @@ export default function StopDialog({ stop, unknownName = '', onClose }) {
       saveStop.reset();
     };
     const { lat, lng } = location;
-    saveStop.mutate({ id: stop?.id, label, address, lat, lng }, { onSuccess, onError });
+    saveStop.mutate(
+      { baseStop: stop, fields: { label, address, lat, lng } },
+      { onSuccess, onError },
+    );
   }
 
   return (
@@ -91,7 +94,6 @@ export default function StopDialog({ stop, unknownName = '', onClose }) {
               <StopSelect
                 {...attributes}
                 ref={ref}
-
                 value={location}
                 onChange={setLocation}
                 getDisplayText={(value) => (value ? formatCoordinates(value) : '')}

@@ -2,8 +2,8 @@ import { busOutline, checkmark } from 'ionicons/icons';
 import { toast } from 'react-hot-toast/headless';
 import { Link } from 'react-router';
 
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useUpdateTicket } from '../../hooks/useTickets';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { showErrorToast } from '../../utils/errorMessage';
 import Button from '../common/Button';
 import DriverIdentity from '../drivers/DriverIdentity';

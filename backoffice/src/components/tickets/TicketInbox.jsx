@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { imageOutline } from 'ionicons/icons';
 import { useState } from 'react';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { getDriverName } from '../../utils/driverText';
 import Icon from '../common/Icon';
 import TicketDetail from './TicketDetail';

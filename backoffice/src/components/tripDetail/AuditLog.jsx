@@ -1,4 +1,4 @@
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useAuditLog } from '../../hooks/useTrips';
 import { describeAuditEntry } from '../../utils/auditText';
 import DataTable from '../common/DataTable';

@@ -1,6 +1,6 @@
 import { checkmarkDone, mailUnreadOutline } from 'ionicons/icons';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { describeDelivery } from '../../utils/tripText';
 import Badge from '../common/Badge';
 import DriverIdentity from '../drivers/DriverIdentity';

@@ -1,4 +1,4 @@
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 
 export default function TripFacts({ trip }) {
   const { formatDateTime } = useTimeFormat();

@@ -2,11 +2,10 @@ import { chatboxEllipsesOutline } from 'ionicons/icons';
 
 import { formatDistance } from '../../../../src/utils/formatDistance';
 import { formatDuration } from '../../../../src/utils/formatDuration';
-
 import { getRouteLengthM } from '../../../../src/utils/routeProgress';
 import { hasEnded } from '../../../../src/utils/tripSelectors';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useNow } from '../../hooks/useNow';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { describeProgress, getPlannedRoute } from '../../utils/tripText';
 import Icon from '../common/Icon';
 import StatRow from '../common/StatRow';

@@ -1,7 +1,7 @@
 import { gitCompareOutline } from 'ionicons/icons';
 
 import { getStopName } from '../../../../src/utils/tripSelectors';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { TRIP_FIELD_LABELS } from '../../utils/tripText';
 import Banner from '../common/Banner';
 import Button from '../common/Button';

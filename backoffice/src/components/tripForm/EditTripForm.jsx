@@ -33,14 +33,14 @@ export default function EditTripForm({ trip }) {
     saveEdit.reset();
   }
 
-  const getEditedFields = () => getChangedFields(baseValues, form.getValues(), timeZone);
+  const getChanges = (values) => getChangedFields(baseValues, values, timeZone);
 
   const notice = conflictingTrip ? (
     <EditConflict
-      theirChanges={getChangedFields(baseValues, toFormValues(conflictingTrip, timeZone), timeZone)}
-      ownChanges={getChangedFields(baseValues, saveEdit.variables.values, timeZone)}
+      theirChanges={getChanges(toFormValues(conflictingTrip, timeZone))}
+      ownChanges={getChanges(saveEdit.variables.values)}
       onUseTheirs={() => rebaseForm([])}
-      onKeepOwn={() => rebaseForm(Object.keys(getEditedFields()))}
+      onKeepOwn={() => rebaseForm(Object.keys(getChanges(form.getValues())))}
     />
   ) : undefined;
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { toast } from 'react-hot-toast/headless';
 import { useNavigate } from 'react-router';
+import { v4 as createId } from 'uuid';
 
 import { useConfig } from '../../context/ConfigContext';
 import { useSaveNewTrip } from '../../hooks/useTripEditing';
@@ -18,7 +19,8 @@ export default function NewTripForm({ sourceTrip }) {
       : getEmptyFormValues(timeZone, Date.now()),
   );
   const form = useForm({ defaultValues });
-  const saveTrip = useSaveNewTrip();
+  const [tripId] = useState(() => createId());
+  const saveTrip = useSaveNewTrip(tripId);
 
   function openTrip(trip) {
     toast.success(trip.driver ? `Trip created for ${trip.driver.name}` : 'Trip created');
@@ -28,6 +30,8 @@ export default function NewTripForm({ sourceTrip }) {
   return (
     <TripForm
       form={form}
+      tripId={tripId}
+      isNew
       submitLabel="Create trip"
       mutation={saveTrip}
       onSubmit={(values) => saveTrip.mutate(values, { onSuccess: openTrip })}

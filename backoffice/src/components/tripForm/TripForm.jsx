@@ -15,10 +15,10 @@ import TripFormMap from './TripFormMap';
 import UnsavedChangesGuard from './UnsavedChangesGuard';
 
 /**
- * The fields and map of a new trip or, with `tripId`, of an existing one, whose driver is fixed.
+ * The fields and map of the trip `tripId`. Only a trip that `isNew` has a driver field.
  * `notice` replaces the submit button until it is resolved.
  */
-export default function TripForm({ form, tripId, submitLabel, mutation, notice, onSubmit }) {
+export default function TripForm({ form, tripId, isNew, submitLabel, mutation, notice, onSubmit }) {
   const { timeZone } = useConfig();
   const { control, handleSubmit, setFocus, setValue, formState } = form;
   const [pickup, dropoff, driver, scheduledAt, passengerCount] = useWatch({
@@ -71,7 +71,7 @@ export default function TripForm({ form, tripId, submitLabel, mutation, notice, 
             <StopField label="Pickup" {...getStopFieldProps('pickup')} />
             <StopField label="Drop-off" {...getStopFieldProps('dropoff')} />
             <PickupTimeField />
-            {!tripId && <DriverField />}
+            {isNew && <DriverField />}
             <BookingFields />
           </div>
           <div className="flex max-h-[60%] shrink-0 flex-col gap-3 overflow-y-auto border-t px-5 py-4">

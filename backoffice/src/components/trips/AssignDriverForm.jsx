@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { toast } from 'react-hot-toast/headless';
 
 import { formatCount } from '../../../../src/utils/formatCount';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useAssignmentWarnings } from '../../hooks/useAssignmentWarnings';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useAssignTrip } from '../../hooks/useTrips';
 import { getDriverName } from '../../utils/driverText';
 import { formatRoute } from '../../utils/tripText';

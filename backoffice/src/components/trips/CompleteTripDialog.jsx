@@ -2,7 +2,7 @@ import { startOfMinute } from 'date-fns';
 import { useState } from 'react';
 import { toast } from 'react-hot-toast/headless';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { useCompleteTrip } from '../../hooks/useTrips';
 import { resolveWallTime, toWallTime } from '../../utils/wallTime';
 import FormDialog from '../common/FormDialog';

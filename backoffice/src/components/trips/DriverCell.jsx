@@ -1,4 +1,4 @@
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 import { getDriverName } from '../../utils/driverText';
 import { describeDelivery } from '../../utils/tripText';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useTimeFormat } from '../../context/TimeFormatContext';
 
 function PickupTimeCell({ scheduledAt, isTodayImplied }) {
   const { formatTime, formatDate, isToday } = useTimeFormat();

@@ -1,5 +1,5 @@
 import { useAllDrivers } from '../../hooks/useDrivers';
-import { PERIODS } from '../../utils/tripFilters';
+import { NOT_STARTED_FILTER, PERIODS } from '../../utils/tripFilters';
 import ChipGroup from '../common/ChipGroup';
 import DebouncedSearchInput from '../common/DebouncedSearchInput';
 import Select from '../common/Select';
@@ -30,6 +30,7 @@ export default function TripFilterBar({ filters, onChange }) {
           onChange={(event) => onChange({ status: event.target.value })}
         >
           <option value="">Any status</option>
+          <option value={NOT_STARTED_FILTER}>Not started</option>
           {Object.entries(TRIP_STATUSES).map(([status, { label }]) => (
             <option key={status} value={status}>
               {label}

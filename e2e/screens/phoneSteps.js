@@ -1,5 +1,6 @@
 import { expect } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
+import { holdNextRequest } from '../support/requests';
 
 /** Captures the screen once `expectedText` shows that it is in the state `name`. */
 export async function captureState(phone, name, expectedText) {
@@ -26,18 +27,14 @@ export async function dismissToasts(phone) {
     .evaluateAll((buttons) => buttons.forEach((item) => item.click()));
 }
 
-export async function failNextRequest(page, urlPattern) {
-  await page.route(urlPattern, (route) => route.abort(), { times: 1 });
-}
-
-/** Delays the next request to `urlPattern` until the returned function is called. */
-export async function holdNextRequest(page, urlPattern) {
-  let releaseRequest;
-  const release = new Promise((resolve) => {
-    releaseRequest = resolve;
-  });
-  await page.route(urlPattern, (route) => release.then(() => route.continue()), { times: 1 });
-  return releaseRequest;
+/** Presses the button `label`, and captures it while its request to `urlPattern` is pending. */
+export async function captureBusyState(phone, name, { label, urlPattern }) {
+  const button = phone.getButton(label);
+  const releaseRequest = await holdNextRequest(phone.page, urlPattern);
+  await button.click();
+  await expect(button).toHaveAttribute('aria-busy', 'true');
+  await capturePhoneScreen(phone.page, name);
+  releaseRequest();
 }
 
 export async function openTrip(phone, trip) {
