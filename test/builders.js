@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-export const ORIGIN = { lat: 37.78, lng: -122.41 };
-export const METRES_PER_DEGREE_LAT = 111195.08;
+const ORIGIN = { lat: 37.78, lng: -122.41 };
+const METRES_PER_DEGREE_LAT = 111195.08;
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -1,5 +1,7 @@
 import { AxiosError } from 'axios';
 
+import { getPathDistanceM } from '../src/tracking/distance';
+import { isUpcoming } from '../src/utils/tripSelectors';
 import { assertValidResponse, getSuccessStatus, matchRequest } from './apiContract';
 import { buildAppConfig, buildTrip } from './builders';
 import { createRoutes, RouteError } from './serverRoutes';
@@ -32,6 +34,7 @@ export function createInMemoryServer() {
     drivers: new Map(),
     sessions: new Map(),
     trips: new Map(),
+    formerDriverIds: new Map(),
     tickets: new Map(),
     config: buildAppConfig(),
     address: '500 Market Street',
@@ -59,6 +62,14 @@ export function createInMemoryServer() {
       pointsByTripId.set(tripId, storedPoints);
       return newPoints.length;
     },
+    measureTrip({ id, startedAt }, endTime) {
+      const durationMs = startedAt ? Math.max(0, endTime - Date.parse(startedAt)) : 0;
+      return {
+        distanceM: Math.round(getPathDistanceM(server.getPoints(id))),
+        durationS: Math.round(durationMs / 1000),
+      };
+    },
+
     saveTrip(tripId, changes) {
       const trip = server.trips.get(tripId);
       const updatedAt = new Date(server.getTime()).toISOString();
@@ -76,8 +87,14 @@ export function createInMemoryServer() {
     },
     setDriverStatus({ phone }, status) {
       const driver = server.addDriver({ ...server.drivers.get(phone), status });
-      if (status === 'suspended') server.sockets.closeSockets(driver.id, 4401);
-      else server.sockets.emitEvent(driver.id, { type: 'driver.updated', driver });
+      if (status !== 'suspended') {
+        server.sockets.emitEvent(driver.id, { type: 'driver.updated', driver });
+        return;
+      }
+      server.sockets.closeSockets(driver.id, 4401);
+      for (const trip of server.trips.values()) {
+        if (trip.driverId === driver.id && isUpcoming(trip)) server.unassignTrip(trip.id);
+      }
     },
     assignTrip(driver, overrides) {
       const updatedAt = new Date(server.getTime()).toISOString();
@@ -89,13 +106,20 @@ export function createInMemoryServer() {
     editTrip(tripId, changes, type = 'trip.updated') {
       const trip = server.saveTrip(tripId, changes);
       server.sockets.emitEvent(trip.driverId, { type, trip });
+      return trip;
     },
     cancelTrip(tripId, cancelReason = null) {
-      const cancelledAt = new Date(server.getTime()).toISOString();
-      server.editTrip(tripId, { status: 'cancelled', cancelledAt, cancelReason }, 'trip.cancelled');
+      const changes = {
+        status: 'cancelled',
+        cancelledAt: new Date(server.getTime()).toISOString(),
+        cancelReason,
+        ...server.measureTrip(server.trips.get(tripId), server.getTime()),
+      };
+      server.editTrip(tripId, changes, 'trip.cancelled');
     },
     unassignTrip(tripId) {
       const { driverId } = server.trips.get(tripId);
+      server.formerDriverIds.set(tripId, driverId);
       server.saveTrip(tripId, { status: 'unassigned', driverId: null });
       server.sockets.emitEvent(driverId, { type: 'trip.removed', tripId });
     },

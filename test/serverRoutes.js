@@ -3,23 +3,22 @@ import { randomUUID } from 'node:crypto';
 import polyline from '@mapbox/polyline';
 
 import { isTransitionApplied } from '../src/sync/deriveTrip';
-import { getPathDistanceM, sortUniquePoints } from '../src/tracking/distance';
-import { hasEnded } from '../src/utils/tripSelectors';
+import { sortUniquePoints } from '../src/tracking/distance';
+import { getDrivenPath } from '../src/tracking/drivenPath';
+import { getEndTime, hasEnded } from '../src/utils/tripSelectors';
 import { buildDriver } from './builders';
 
 export const SIGN_IN_CODE = '123456';
 
 const SYNC_OVERLAP_MS = 60000;
+const RECENTLY_ENDED_MS = 48 * 60 * 60 * 1000;
+const MAX_ACCURACY_M = 50;
 
 export class RouteError extends Error {
   constructor(status, code, trip) {
     super(code);
     this.response = { status, data: { error: { code, message: code }, trip } };
   }
-}
-
-function getEndTime(trip) {
-  return trip.completedAt ?? trip.cancelledAt;
 }
 
 function sumTrips(trips) {
@@ -32,11 +31,15 @@ export function createRoutes(server) {
   const { drivers, sessions, tickets, trips } = server;
   const toIso = (timestamp) => new Date(timestamp).toISOString();
   const getTrips = (driver) => [...trips.values()].filter((trip) => trip.driverId === driver.id);
-  const getDistanceM = (tripId) => Math.round(getPathDistanceM(server.getPoints(tripId)));
 
   function getTrip({ id, driver }) {
     if (trips.get(id)?.driverId !== driver.id) throw new RouteError(404, 'not_found');
     return trips.get(id);
+  }
+
+  /** Points and paths are also for a trip's former driver. */
+  function getCurrentOrFormerTrip(id, driver) {
+    return server.formerDriverIds.get(id) === driver.id ? trips.get(id) : getTrip({ id, driver });
   }
 
   function issueToken(phone) {
@@ -50,7 +53,7 @@ export function createRoutes(server) {
     if (isTransitionApplied(trip, type)) return trip;
     if (trip.status !== requiredStatus) throw new RouteError(409, 'invalid_transition', trip);
     const ageMs = Date.parse(request.body.sentAt) - Date.parse(request.body.occurredAt);
-    return server.saveTrip(trip.id, getChanges(server.getTime() - Math.max(0, ageMs), trip));
+    return server.editTrip(trip.id, getChanges(server.getTime() - Math.max(0, ageMs), trip));
   }
 
   return {
@@ -72,16 +75,20 @@ export function createRoutes(server) {
     getAppConfig: () => server.config,
     syncTrips({ driver, params: { updatedSince } }) {
       const ownTrips = getTrips(driver);
+      const isIncluded = (trip) =>
+        updatedSince
+          ? trip.updatedAt >= updatedSince
+          : !hasEnded(trip) || getEndTime(trip) >= server.getTime() - RECENTLY_ENDED_MS;
       return {
-        trips: ownTrips.filter((trip) => !updatedSince || trip.updatedAt >= updatedSince),
+        trips: ownTrips.filter(isIncluded),
         nonTerminalTripIds: ownTrips.filter((trip) => !hasEnded(trip)).map((trip) => trip.id),
         nextUpdatedSince: toIso(server.getTime() - SYNC_OVERLAP_MS),
       };
     },
     getTrip,
-    getTripPath(request) {
-      const points = sortUniquePoints(server.getPoints(getTrip(request).id));
-      const coordinates = points.map(({ lat, lng }) => [lat, lng]);
+    getTripPath({ id, driver }) {
+      const points = sortUniquePoints(server.getPoints(getCurrentOrFormerTrip(id, driver).id));
+      const coordinates = getDrivenPath(points).map(({ lat, lng }) => [lat, lng]);
       return { polyline: polyline.encode(coordinates), pointCount: points.length };
     },
     acceptTrip: (request) =>
@@ -95,26 +102,28 @@ export function createRoutes(server) {
     completeTrip: (request) =>
       applyTransition(request, 'complete', 'in_progress', (time, trip) => ({
         status: 'completed',
-        completedAt: toIso(time),
-        durationS: Math.max(0, Math.round((time - Date.parse(trip.startedAt)) / 1000)),
-        distanceM: getDistanceM(trip.id),
+        completedAt: toIso(Math.max(time, Date.parse(trip.startedAt))),
+        ...server.measureTrip(trip, time),
       })),
     uploadLocations({ driver, body: { tripId, points } }) {
-      const trip = trips.get(tripId);
-      if (!trip) throw new RouteError(404, 'not_found');
-      const storedCount = server.storePoints(tripId, points);
-      if (hasEnded(trip)) server.saveTrip(tripId, { distanceM: getDistanceM(tripId) });
+      const trip = getCurrentOrFormerTrip(tripId, driver);
+      const validPoints = points.filter(({ accuracyM }) => accuracyM <= MAX_ACCURACY_M);
+      const storedCount = server.storePoints(tripId, validPoints);
+      if (hasEnded(trip)) {
+        const { distanceM } = server.measureTrip(trip, getEndTime(trip));
+        if (distanceM !== trip.distanceM) server.editTrip(tripId, { distanceM });
+      }
       const isTripInProgress = trip.status === 'in_progress' && trip.driverId === driver.id;
-      return { storedCount, rejectedCount: 0, isTripInProgress };
+      return { storedCount, rejectedCount: points.length - validPoints.length, isTripInProgress };
     },
     getHistory({ driver, params: { from, to, cursor, timeZone = 'UTC' } }) {
       const endedTrips = getTrips(driver)
         .filter(hasEnded)
-        .filter((trip) => new Date(getEndTime(trip)) >= new Date(from))
-        .filter((trip) => new Date(getEndTime(trip)) < new Date(to))
-        .sort((first, second) => getEndTime(second).localeCompare(getEndTime(first)));
+        .filter((trip) => getEndTime(trip) >= Date.parse(from))
+        .filter((trip) => getEndTime(trip) < Date.parse(to))
+        .sort((first, second) => getEndTime(second) - getEndTime(first));
       const dateFormat = new Intl.DateTimeFormat('sv', { timeZone });
-      const dates = endedTrips.map((trip) => dateFormat.format(new Date(getEndTime(trip))));
+      const dates = endedTrips.map((trip) => dateFormat.format(getEndTime(trip)));
       const startIndex = Number(cursor ?? 0);
       const endIndex = startIndex + server.historyPageSize;
       return {

@@ -18,6 +18,13 @@ export const APPROVED_ALERT = {
   tripId: null,
 };
 
+const REMOVED_WHILE_SIGNED_OUT_ALERT = {
+  kind: 'removed',
+  title: 'Dispatch reassigned a trip you drove',
+  body: 'Any route you drove is saved for dispatch.',
+  tripId: null,
+};
+
 export const COMPLETION_STALLED_TITLE = 'Completion not synced – tap to retry';
 
 export function createTrackingRefusedAlert(tripId) {
@@ -76,6 +83,7 @@ function describeChange({ kind, trip, changedFields }, uses24HourClock) {
 export function createAlertMessages(changes, uses24HourClock) {
   const kinds = [...new Set(changes.map((change) => change.kind))];
   return kinds.flatMap((kind) => {
+    if (kind === 'removedWhileSignedOut') return REMOVED_WHILE_SIGNED_OUT_ALERT;
     const group = changes.filter((change) => change.kind === kind);
     if (group.length > MAX_ALERTS_PER_KIND && GROUP_TITLES[kind]) {
       const title = `${group.length} ${GROUP_TITLES[kind]}`;

@@ -68,6 +68,17 @@ describe.each([
   });
 });
 
+test('a suspension that took away a trip driven offline is reported after the next sign-in', async () => {
+  const { app } = await startWithOfflineDrive();
+  app.server.setDriverStatus(app.driver, 'suspended');
+  await setNetworkConnected(app, true);
+  app.server.setDriverStatus(app.driver, 'active');
+
+  await app.signIn();
+
+  expect(app.alerts).toMatchObject([{ title: 'Dispatch reassigned a trip you drove' }]);
+});
+
 test('a cancellation while online is an alert and no conflict', async () => {
   const { app, tripId } = await startAppOnTrip();
   await drive(app, { durationS: 10 });

@@ -58,7 +58,11 @@ export function createSyncOperations({ api, queue, cache, signal, onTripChanges 
   }
 
   async function applyRejectedTransition({ type, tripId }, { status, trip }) {
-    if (status === 404) return cache.applyRemoval(tripId);
+    if (status === 404) {
+      // A sign-out erases the cache, so no record is left to raise this conflict's dialog.
+      const isUnreported = type === 'start' && !cache.hasRecord(tripId);
+      return isUnreported ? [{ kind: 'removedWhileSignedOut' }] : cache.applyRemoval(tripId);
+    }
     const changes = trip ? await cache.applyTrip(trip) : [];
     const currentTrip = cache.getOwnRecord(tripId)?.trip;
     // A cancellation explains itself. Any other refusal would undo the driver's tap in silence.

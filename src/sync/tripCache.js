@@ -136,6 +136,7 @@ export async function loadTripCache({ storage, driverId, getLocalWork }) {
     waitForWrites: () => mutex.waitForUnlock(),
     getOwnRecords,
     getOwnRecord,
+    hasRecord: (tripId) => records.has(tripId),
     getConflictRecords: () => [...records.values()].filter((record) => record.conflictKind),
     getUpdatedSince: () => (needsFullFetch ? null : summary.updatedSince),
     getNewTripId: () => summary.newTripId,
