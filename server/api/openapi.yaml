@@ -287,7 +287,7 @@ paths:
         - { $ref: '#/components/parameters/Cursor' }
         - name: timeZone
           in: query
-          description: IANA zone of `dailyTotals`; default UTC.
+          description: IANA zone of `dailyTotals`, or an offset such as `GMT+05:30`; default UTC.
           schema: { type: string, maxLength: 64 }
       responses:
         '200':

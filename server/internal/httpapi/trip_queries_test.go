@@ -161,6 +161,18 @@ func TestHistoryGroupsDaysInTheGivenTimeZone(t *testing.T) {
 	assert.Equal(t, "2026-03-02", history.DailyTotals[1].Date.String())
 }
 
+func TestHistoryGroupsDaysAtAFixedOffset(t *testing.T) {
+	t.Parallel()
+	f := startFleet(t)
+	insertCompletedTrips(f, "2026-03-02T18:29:00Z", 1)
+	insertCompletedTrips(f, "2026-03-02T18:30:00Z", 1)
+
+	history := getHistory(f.driver, "from=2026-03-01T00:00:00Z&to=2026-03-09T00:00:00Z&timeZone=GMT%2B05:30")
+
+	require.Len(t, history.DailyTotals, 2)
+	assert.Equal(t, "2026-03-03", history.DailyTotals[1].Date.String())
+}
+
 func TestHistoryHoldsOnlyTheDriversEndedTrips(t *testing.T) {
 	t.Parallel()
 	f := startFleet(t)

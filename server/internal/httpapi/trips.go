@@ -1,16 +1,12 @@
 package httpapi
 
 import (
-	"cmp"
 	"context"
 	"net/http"
-	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/oapi-codegen/runtime/types"
 
 	"amberline/server/api"
-	"amberline/server/internal/apperror"
 	"amberline/server/internal/database"
 	"amberline/server/internal/location"
 	"amberline/server/internal/trip"
@@ -51,36 +47,6 @@ func (h *Handlers) CompleteTrip(c *gin.Context, id api.ID) {
 	handleTransition(c, id, h.Trips.Complete)
 }
 
-// GetHistory handles GET /history.
-func (h *Handlers) GetHistory(c *gin.Context, params api.GetHistoryParams) {
-	timeZone, err := time.LoadLocation(cmp.Or(getOrZero(params.TimeZone), "UTC"))
-	if err != nil || timeZone == time.Local {
-		respondError(c, apperror.NewFieldError("timeZone", "must be an IANA time zone"))
-		return
-	}
-	history, err := h.Trips.GetHistory(c.Request.Context(), trip.HistoryQuery{
-		DriverID: getDriver(c).ID,
-		From:     params.From,
-		To:       params.To,
-		TimeZone: timeZone,
-		Cursor:   params.Cursor,
-	})
-	if err != nil {
-		respondError(c, err)
-		return
-	}
-	respond(c, http.StatusOK, api.HistoryPage{
-		Trips:      mapSlice(history.Trips, toAPITrip),
-		NextCursor: history.NextCursor,
-		Totals: api.HistoryTotals{
-			TripCount: history.Totals.TripCount,
-			DistanceM: history.Totals.DistanceM,
-			DurationS: history.Totals.DurationS,
-		},
-		DailyTotals: mapSlice(history.DailyTotals, toAPIDailyTotal),
-	})
-}
-
 func handleTransition(c *gin.Context, id api.ID, apply func(context.Context, trip.Transition) (trip.Trip, error)) {
 	var body api.TransitionRequest
 	if !bindJSON(c, &body) {
@@ -101,13 +67,4 @@ func respondTrip(c *gin.Context, result trip.Trip, err error) {
 		return
 	}
 	respond(c, http.StatusOK, toAPITrip(result))
-}
-
-func toAPIDailyTotal(source trip.DailyTotal) api.DailyTotal {
-	return api.DailyTotal{
-		Date:      types.Date{Time: source.Date},
-		TripCount: source.TripCount,
-		DistanceM: source.DistanceM,
-		DurationS: source.DurationS,
-	}
 }
