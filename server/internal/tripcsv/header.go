@@ -80,7 +80,8 @@ func validateHeader(headerRecord record) error {
 			continue
 		}
 		for _, heading := range headerRecord.cells {
-			if strings.Contains(toMatchKey(heading), column) {
+			// "Seat preferences" contains "reference", and is not one.
+			if strings.Contains(strings.ReplaceAll(toMatchKey(heading), "preference", ""), column) {
 				return newFileError(headerRecord.row, column,
 					fmt.Sprintf("Rename the column “%s” to “%s” to import it, or remove it.", heading, column))
 			}

@@ -30,6 +30,7 @@ var equivalentFiles = map[string]string{
 	"empty rows":             cleanHeader + "\n,,,,,\n" + cleanRow + " , ,\n\n",
 	"empty columns":          "," + strings.TrimSpace(cleanHeader) + ",,\n," + strings.TrimSpace(cleanRow) + ",,\n",
 	"other column":           "customer," + cleanHeader + "Acme," + cleanRow,
+	"preferences column":     "Seat preferences," + cleanHeader + "Window," + cleanRow,
 	"repeated header":        cleanFile + cleanHeader,
 	"other column order":     "notes,passengers,dropoff,pickup,time,date\nTwo bags,6,King's Café,Central Station,08:05,2027-04-23\n",
 }
