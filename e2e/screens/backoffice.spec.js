@@ -106,7 +106,7 @@ test('the live board and trips', async ({ backOffice: page, server, dispatch }) 
     route.fulfill({ json: { ...board, trips: board.trips.slice(0, 3) } }),
   );
   await refetchData(page);
-  await captureState(page, 'board-overflow', 'more upcoming trips');
+  await captureState(page, 'board-overflow', 'more upcoming trip');
 
   await openPath(page, 'trips?period=all');
   await captureState(page, 'trips', 'B-2041');
