@@ -1,9 +1,9 @@
-import { format } from 'node:util';
+import './ignoreStackWarning';
 
+import { format } from 'node:util';
 import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import './ignoreStackWarning';
 import App from '../App';
 import GridMapView from '../dev/map/GridMapView';
 import { removeToast } from '../src/utils/toasts';

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import polyline from '@mapbox/polyline';
 
 import { isTransitionApplied } from '../src/sync/deriveTrip';
@@ -10,7 +9,7 @@ import { buildDriver } from './builders';
 
 export const SIGN_IN_CODE = '123456';
 
-const SYNC_OVERLAP_MS = 60000;
+const SYNC_OVERLAP_MS = 60_000;
 const RECENTLY_ENDED_MS = 48 * 60 * 60 * 1000;
 const MAX_ACCURACY_M = 50;
 

@@ -1,6 +1,6 @@
 import { assertValidEvent } from './apiContract';
 
-const HEARTBEAT_INTERVAL_MS = 10000;
+const HEARTBEAT_INTERVAL_MS = 10_000;
 
 /** Creates an in-memory WebSocket server that sends heartbeats on a timer. */
 export function createSocketServer(getDriverId) {

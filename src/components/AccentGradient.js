@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
+
 import { colors } from '../styles/tokens';
 
 /** Fills its parent, which clips it with `overflow-hidden`. */

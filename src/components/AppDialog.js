@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useDialogRegistration } from '../context/DialogContext';
 import { sizes } from '../styles/tokens';
 import AppText from './AppText';

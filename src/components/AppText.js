@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
-import { colors } from '../styles/tokens';
+
+import { colors, MAX_FONT_SCALE } from '../styles/tokens';
 
 const VARIANT_CLASSES = {
   display: 'text-display',
@@ -12,7 +13,7 @@ const VARIANT_CLASSES = {
 };
 
 // Large styles scale less, as the platforms' own do, so that one word still fits on a line.
-const MAX_FONT_SCALES = { display: 1.3, title: 1.5, figure: 1.6 };
+const MAX_FONT_SCALES_BY_VARIANT = { display: 1.3, title: 1.5, figure: 1.6 };
 
 /** `variant` is a key of the `typography` tokens, and `color` a key of the `colors` tokens. */
 export default function AppText({
@@ -26,7 +27,7 @@ export default function AppText({
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color], fontVariant: ['tabular-nums'] }, style]}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
     />
   );

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { colors } from '../styles/tokens';
 import { tones } from '../styles/tones';
 import AppText from './AppText';

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+
 import { colors } from '../styles/tokens';
 
 const HIGHLIGHT_STYLE = { boxShadow: `0 0 24px ${colors.accent}24` };

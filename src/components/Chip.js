@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+
 import AccentGradient from './AccentGradient';
 import AppText from './AppText';
 import Icon from './Icon';

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+
 import TextField from './TextField';
 
 /** A TextField bound to the react-hook-form field `name`. `formatInput` gets the new and the previous text. */

@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import useIsKeyboardVisible from '../hooks/useIsKeyboardVisible';
 import { colors, sizes } from '../styles/tokens';
 import ScreenFrame from './ScreenFrame';

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
+
 import { colors } from '../styles/tokens';
 
 /** A decorative Ionicon, hidden from screen readers. `color` is a key of the `colors` tokens. */

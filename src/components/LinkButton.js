@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+
 import AppText from './AppText';
 
 /** A text-only button with a full-height touch target. */

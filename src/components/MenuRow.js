@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+
 import AppText from './AppText';
 import Icon from './Icon';
 

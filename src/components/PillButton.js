@@ -1,4 +1,5 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
+
 import { colors, sizes } from '../styles/tokens';
 import AccentGradient from './AccentGradient';
 import AppText from './AppText';

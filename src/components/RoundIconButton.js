@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+
 import Icon from './Icon';
 
 /** `label` is read by screen readers only. */

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { sizes } from '../styles/tokens';
 
 /** The background, safe area and centered column of a screen. It adds no margin and no scrolling. */

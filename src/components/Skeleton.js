@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import Card from './Card';
 
 /** Placeholder cards for content that is loading. `label` is read by screen readers. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import AppText from './AppText';
 
 // The width that every row has room for, even in a card on the narrowest phone.

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { colors, typography } from '../styles/tokens';
+
+import { colors, MAX_FONT_SCALE, typography } from '../styles/tokens';
 import AppText from './AppText';
 import FieldError from './FieldError';
 import Icon from './Icon';
@@ -39,7 +40,7 @@ export default function TextField({
           accessibilityHint={error ?? hint}
           className={`min-w-0 flex-1 px-0 text-text web:outline-none ${heightClass}`}
           style={{ fontSize }}
-          maxFontSizeMultiplier={isLarge ? 1.3 : 2}
+          maxFontSizeMultiplier={isLarge ? 1.3 : MAX_FONT_SCALE}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}

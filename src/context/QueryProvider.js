@@ -5,14 +5,15 @@ import {
   QueryClientProvider,
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+
 import { useServices } from './ServicesContext';
 
 function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       // A failed load offers Retry at once, and is refetched on reconnect and on foreground.
-      queries: { retry: false },
-      mutations: { networkMode: 'always' },
+      // Offline, the default network mode would pause it and look busy.
+      queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
     },
   });
 }

@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
+
 import { useServices } from './ServicesContext';
 
 const SessionContext = createContext(null);

@@ -25,12 +25,12 @@ const hasDistinctPoints = (points) =>
 
 /** Android reads each side as an integer, and throws when the padding leaves no room. */
 function toEdgePadding({ top, right, bottom, left }, { width, height }) {
-  const limit = (padding, length) => Math.floor(Math.min(padding, length * 0.4));
+  const clampPadding = (padding, length) => Math.floor(Math.min(padding, length * 0.4));
   return {
-    top: limit(top, height),
-    right: limit(right, width),
-    bottom: limit(bottom, height),
-    left: limit(left, width),
+    top: clampPadding(top, height),
+    right: clampPadding(right, width),
+    bottom: clampPadding(bottom, height),
+    left: clampPadding(left, width),
   };
 }
 

@@ -17,7 +17,7 @@ export const appStateAdapter = {
 
   /**
    * Calls `listener(isForeground)` on each transition, and with true again when the app regains
-   * focus: the driver may have switched GPS in a system panel that never sent the app away.
+   * focus: the driver may have switched GPS in a system panel that did not background the app.
    */
   subscribe(listener) {
     AppState.addEventListener('change', (state) => {

@@ -1,12 +1,12 @@
 import { colors } from '../styles/tokens';
 
-const paint = (featureType, elementType, color) => ({
+const createColorRule = (featureType, elementType, color) => ({
   featureType,
   elementType,
   stylers: [{ color }],
 });
 
-const hide = (featureType, elementType) => ({
+const createHiddenRule = (featureType, elementType) => ({
   featureType,
   elementType,
   stylers: [{ visibility: 'off' }],
@@ -14,14 +14,14 @@ const hide = (featureType, elementType) => ({
 
 /** The app's dark theme in Google Maps' JSON style format. Later rules override earlier ones. */
 export const googleMapStyle = [
-  paint('all', 'geometry', colors.mapGround),
-  paint('all', 'labels.text.fill', colors.textSecondary),
-  paint('all', 'labels.text.stroke', colors.mapGround),
-  paint('poi.park', 'geometry', colors.mapPark),
-  paint('water', 'geometry', colors.infoTint),
-  paint('road', 'geometry', colors.mapStreet),
-  paint('road.arterial', 'geometry', colors.mapAvenue),
-  paint('road.highway', 'geometry', colors.mapAvenue),
-  hide('poi', 'labels'),
-  hide('transit', 'labels.icon'),
+  createColorRule('all', 'geometry', colors.mapGround),
+  createColorRule('all', 'labels.text.fill', colors.textSecondary),
+  createColorRule('all', 'labels.text.stroke', colors.mapGround),
+  createColorRule('poi.park', 'geometry', colors.mapPark),
+  createColorRule('water', 'geometry', colors.infoTint),
+  createColorRule('road', 'geometry', colors.mapStreet),
+  createColorRule('road.arterial', 'geometry', colors.mapAvenue),
+  createColorRule('road.highway', 'geometry', colors.mapAvenue),
+  createHiddenRule('poi', 'labels'),
+  createHiddenRule('transit', 'labels.icon'),
 ];

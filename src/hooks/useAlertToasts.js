@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { COMPLETION_STALLED_TITLE } from '../services/alertMessages';

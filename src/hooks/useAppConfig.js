@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+
 import { useServices } from '../context/ServicesContext';
 import useServiceStore from './useServiceStore';
 

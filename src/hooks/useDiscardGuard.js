@@ -1,16 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-/** While `hasDraft`, holds back any way of leaving the screen until `discard` is called. */
+/** While `hasDraft`, defers any navigation away from the screen until `discard` is called. */
 export default function useDiscardGuard(hasDraft) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(hasDraft, ({ data }) => setHeldAction(data.action));
+  const [deferredAction, setDeferredAction] = useState(null);
+  usePreventRemove(hasDraft, ({ data }) => setDeferredAction(data.action));
 
   function discard() {
-    setHeldAction(null);
-    navigation.dispatch(heldAction);
+    setDeferredAction(null);
+    navigation.dispatch(deferredAction);
   }
 
-  return { isConfirming: heldAction !== null, discard, cancel: () => setHeldAction(null) };
+  return { isConfirming: deferredAction !== null, discard, cancel: () => setDeferredAction(null) };
 }

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+
 import { sizes } from '../styles/tokens';
 
 export default function useIsWideLayout() {

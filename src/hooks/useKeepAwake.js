@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useServices } from '../context/ServicesContext';
 import useAsyncAction from './useAsyncAction';
 

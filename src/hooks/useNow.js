@@ -1,21 +1,11 @@
-import { useEffect, useState } from 'react';
-import { useServices } from '../context/ServicesContext';
+import useClockValue from './useClockValue';
+
+/** Often enough for a text that counts whole minutes. */
+export const COUNTDOWN_INTERVAL_MS = 15_000;
+
+const getNow = () => Date.now();
 
 /** Returns the time in epoch ms, and re-renders the caller every `intervalMs`. */
 export default function useNow(intervalMs = 1000) {
-  const { appState } = useServices();
-  const [now, setNow] = useState(Date.now);
-
-  useEffect(() => {
-    const updateNow = () => setNow(Date.now());
-    const intervalId = setInterval(updateNow, intervalMs);
-    // Timers stop in the background, so the value is stale on return.
-    const unsubscribe = appState.store.subscribe(updateNow);
-    return () => {
-      clearInterval(intervalId);
-      unsubscribe();
-    };
-  }, [appState, intervalMs]);
-
-  return now;
+  return useClockValue(getNow, intervalMs);
 }

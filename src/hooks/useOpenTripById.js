@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { hasEnded } from '../utils/tripSelectors';
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useActiveTripId } from './useTrips';

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { simplifyPath } from '../utils/simplifyPath';
 import { usePlannedRoute } from './useTripProgress';
 

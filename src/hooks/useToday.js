@@ -1,6 +1,6 @@
 import { startOfToday } from 'date-fns';
-import { useCallback, useSyncExternalStore } from 'react';
-import { useServices } from '../context/ServicesContext';
+
+import useClockValue from './useClockValue';
 
 const CHECK_INTERVAL_MS = 30_000;
 
@@ -8,17 +8,5 @@ const getToday = () => startOfToday().getTime();
 
 /** Returns the last local midnight in epoch ms, and re-renders the caller only when it changes. */
 export default function useToday() {
-  const { appState } = useServices();
-  const subscribe = useCallback(
-    (listener) => {
-      const intervalId = setInterval(listener, CHECK_INTERVAL_MS);
-      const unsubscribe = appState.store.subscribe(listener);
-      return () => {
-        clearInterval(intervalId);
-        unsubscribe();
-      };
-    },
-    [appState],
-  );
-  return useSyncExternalStore(subscribe, getToday);
+  return useClockValue(getToday, CHECK_INTERVAL_MS);
 }

@@ -5,7 +5,7 @@ function getTrackingStatus({ locationIssue, isBatteryOptimized, notificationPerm
   return isBatteryOptimized || notificationPermission !== 'granted' ? 'degraded' : 'ready';
 }
 
-/** Returns 'blocked' when no trip can start, 'degraded' when a setting is unwise, or else 'ready'. */
+/** Returns 'blocked' when no trip can start, 'degraded' when a setting lowers reliability, or else 'ready'. */
 export default function useTrackingStatus() {
   return useServiceStore('readiness', getTrackingStatus);
 }

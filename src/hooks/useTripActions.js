@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { showErrorToast, showToast } from '../utils/toasts';
 import useAsyncAction from './useAsyncAction';
@@ -70,7 +71,7 @@ export function useNavigateToStop() {
   const { links } = useServices();
   return async function navigateToStop(stop) {
     try {
-      await links.navigateTo(stop);
+      await links.openNavigation(stop);
     } catch {
       showToast({ title: 'Couldn’t open a map app', body: stop.address, tone: 'danger' });
     }

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { decodePolyline } from '../utils/polyline';
 import { getRouteProgress } from '../utils/routeProgress';
 import useServiceStore from './useServiceStore';

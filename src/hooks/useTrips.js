@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { getUpcomingTrips } from '../utils/tripSelectors';
 import useAsyncAction from './useAsyncAction';

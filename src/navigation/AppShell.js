@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+
 import ConflictDialog from '../components/shell/ConflictDialog';
 import ToastHost from '../components/shell/ToastHost';
 import { DialogProvider } from '../context/DialogContext';

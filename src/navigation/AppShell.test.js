@@ -34,7 +34,7 @@ async function signInSecondDriver(app) {
 describe('the PIN lock', () => {
   afterEach(() => jest.restoreAllMocks());
 
-  it('hides the screen, its dialog and toasts from screen readers', async () => {
+  test('hides the screen, its dialog and toasts from screen readers', async () => {
     const app = await renderApp();
     await openTab('Profile');
     await pressButton('Sign out');
@@ -47,7 +47,7 @@ describe('the PIN lock', () => {
     }
   });
 
-  it('keeps the screen and its typed text', async () => {
+  test('keeps the screen and its typed text', async () => {
     const app = await renderApp();
     await openTab('Profile');
     await pressButton('Contact support');
@@ -58,7 +58,7 @@ describe('the PIN lock', () => {
     expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Side door');
   });
 
-  it('exits the app on Android’s back button', async () => {
+  test('exits the app on Android’s back button', async () => {
     const app = await renderApp();
     jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -72,7 +72,7 @@ describe('the PIN lock', () => {
 });
 
 describe('alerts', () => {
-  it('open their trip', async () => {
+  test('open their trip', async () => {
     const app = await renderApp();
     await runAndSettle(() => app.assignTrip({ notes: 'Meet at the side entrance.' }));
     await pressButton(/New trip assigned/);
@@ -80,7 +80,7 @@ describe('alerts', () => {
     expect(screen.getByText('Meet at the side entrance.')).toBeVisible();
   });
 
-  it('can be dismissed', async () => {
+  test('can be dismissed', async () => {
     const app = await renderApp();
     await runAndSettle(() => app.assignTrip());
     await pressButton('Dismiss');
@@ -88,7 +88,7 @@ describe('alerts', () => {
     expect(screen.queryByText('New trip assigned')).toBeNull();
   });
 
-  it('wait for the screens to mount', async () => {
+  test('wait for the screens to mount', async () => {
     const app = await startApp();
     await app.assignTrip();
     await mountApp(app);
@@ -96,7 +96,7 @@ describe('alerts', () => {
     expect(screen.getByText('New trip assigned')).toBeOnTheScreen();
   });
 
-  it('wait for the unlock', async () => {
+  test('wait for the unlock', async () => {
     const { server, trips } = await renderApp({ status: 'locked', trips: [{}] });
     await runAndSettle(() => server.cancelTrip(trips[0].id));
     await advanceTimers(30_000);
@@ -105,7 +105,7 @@ describe('alerts', () => {
     expect(screen.getByText('Trip cancelled')).toBeOnTheScreen();
   });
 
-  it('open a pressed notification’s trip after the unlock', async () => {
+  test('open a pressed notification’s trip after the unlock', async () => {
     const app = await renderApp({ status: 'locked' });
     await runAndSettle(() => app.controls.setForeground(false));
     await runAndSettle(() => app.assignTrip({ notes: 'Meet at the side entrance.' }));
@@ -116,7 +116,7 @@ describe('alerts', () => {
     expect(screen.getByText('Meet at the side entrance.')).toBeVisible();
   });
 
-  it('retry a stalled completion when tapped', async () => {
+  test('retry a stalled completion when tapped', async () => {
     const app = await startApp({ trips: [{}] });
     const tripId = app.trips[0].id;
     await app.startTrip(tripId);
@@ -141,13 +141,13 @@ describe('the conflict dialog', () => {
     return app;
   }
 
-  it('reports a trip that was reassigned while it was driven offline', async () => {
+  test('reports a trip that was reassigned while it was driven offline', async () => {
     await renderConflict((server, tripId) => server.unassignTrip(tripId));
 
     expect(screen.getByText('Dispatch reassigned this trip')).toBeVisible();
   });
 
-  it('reports a cancelled trip until it is acknowledged', async () => {
+  test('reports a cancelled trip until it is acknowledged', async () => {
     await renderConflict((server, tripId) => server.cancelTrip(tripId));
     expect(screen.getByText('Dispatch cancelled this trip')).toBeVisible();
     await pressButton('Got it');
@@ -157,21 +157,21 @@ describe('the conflict dialog', () => {
 });
 
 describe('sign-out', () => {
-  it('says that the session ended', async () => {
+  test('says that the session ended', async () => {
     const { server, driver } = await renderApp();
     await runAndSettle(() => server.revokeSessions(driver.phone));
 
     expect(screen.getByText('You were signed out')).toBeVisible();
   });
 
-  it('says that the account is suspended', async () => {
+  test('says that the account is suspended', async () => {
     const { server, driver } = await renderApp();
     await runAndSettle(() => server.setDriverStatus(driver, 'suspended'));
 
     expect(screen.getByText('Your account is suspended')).toBeVisible();
   });
 
-  it('removes the driver’s toasts', async () => {
+  test('removes the driver’s toasts', async () => {
     const app = await renderApp();
     await runAndSettle(() => app.assignTrip());
     await runAndSettle(() => app.services.session.signOut());
@@ -179,7 +179,7 @@ describe('sign-out', () => {
     expect(screen.queryByText('New trip assigned')).toBeNull();
   });
 
-  it('leaves no deferred alert for the next driver', async () => {
+  test('leaves no deferred alert for the next driver', async () => {
     const app = await renderApp({ status: 'locked' });
     await runAndSettle(() => app.assignTrip());
     await runAndSettle(() => app.services.session.forgetPin());
@@ -188,7 +188,7 @@ describe('sign-out', () => {
     expect(screen.queryByText('New trip assigned')).toBeNull();
   });
 
-  it('leaves no History for the next driver', async () => {
+  test('leaves no History for the next driver', async () => {
     const completedAt = new Date().toISOString();
     const app = await renderApp({
       trips: [{ status: 'completed', startedAt: completedAt, completedAt }],

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import Icon from '../components/Icon';
 import DashboardScreen from '../screens/DashboardScreen';
 import DriverProfileScreen from '../screens/DriverProfileScreen';

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+
 import { DialogProvider } from '../context/DialogContext';
 import { useSession } from '../context/SessionContext';
 import PinUnlockScreen from '../screens/PinUnlockScreen';

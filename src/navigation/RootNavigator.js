@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { useSession } from '../context/SessionContext';
 import ActiveTripScreen from '../screens/ActiveTripScreen';
 import ChangePinScreen from '../screens/ChangePinScreen';

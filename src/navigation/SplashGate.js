@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import useServiceStore from '../hooks/useServiceStore';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import ActiveTrip from '../components/trips/ActiveTrip';
 import FinishedTrip from '../components/trips/FinishedTrip';
 import MissingTrip from '../components/trips/MissingTrip';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import NewPinEntry from '../components/account/NewPinEntry';
 import PinEntry from '../components/account/PinEntry';
 import ScreenHeader from '../components/ScreenHeader';

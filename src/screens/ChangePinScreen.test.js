@@ -13,14 +13,14 @@ describe('ChangePinScreen', () => {
     await pressButton('Change PIN');
   });
 
-  it('refuses a wrong current PIN', async () => {
+  test('refuses a wrong current PIN', async () => {
     await enterPin('1111');
 
     expect(screen.getByText('Wrong PIN. 4 tries left.')).toBeVisible();
     expect(screen.queryByText('Choose a new PIN')).toBeNull();
   });
 
-  it('confirms the change and returns to Profile', async () => {
+  test('confirms the change and returns to Profile', async () => {
     await enterPin();
     await enterPin(NEW_PIN.repeat(2));
 
@@ -28,7 +28,7 @@ describe('ChangePinScreen', () => {
     expect(screen.getByText('Vehicle plate')).toBeVisible();
   });
 
-  it('unlocks with the new PIN after a restart', async () => {
+  test('unlocks with the new PIN after a restart', async () => {
     await enterPin();
     await enterPin(NEW_PIN.repeat(2));
     screen.unmount();

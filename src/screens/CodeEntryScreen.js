@@ -1,5 +1,6 @@
 import { useController, useForm } from 'react-hook-form';
 import { Text } from 'react-native';
+
 import CodeInput from '../components/account/CodeInput';
 import FormHeading from '../components/account/FormHeading';
 import ResendCodeButton from '../components/account/ResendCodeButton';

@@ -27,28 +27,28 @@ async function verifyCode(code = SIGN_IN_CODE) {
 }
 
 describe('CodeEntryScreen', () => {
-  it('disables Verify until there are six digits', async () => {
+  test('disables Verify until there are six digits', async () => {
     await renderCodeEntry();
     await typeText('6-digit code', '12345');
 
     expect(screen.getByRole('button', { name: 'Verify' })).toBeDisabled();
   });
 
-  it('keeps only the digits of a pasted code', async () => {
+  test('keeps only the digits of a pasted code', async () => {
     await renderCodeEntry();
     await typeText('6-digit code', 'Code: 123 456.');
 
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123456');
   });
 
-  it('shows an inline error for a wrong code', async () => {
+  test('shows an inline error for a wrong code', async () => {
     await renderCodeEntry();
     await verifyCode('000000');
 
     expect(screen.getByText('That code is wrong or has expired.')).toBeVisible();
   });
 
-  it('keeps the code when the server is unreachable', async () => {
+  test('keeps the code when the server is unreachable', async () => {
     const { server } = await renderCodeEntry();
     server.intercept('verifyCode', faults.unreachable);
     await verifyCode();
@@ -57,14 +57,14 @@ describe('CodeEntryScreen', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(SIGN_IN_CODE);
   });
 
-  it('disables Resend during the cooldown', async () => {
+  test('disables Resend during the cooldown', async () => {
     await renderCodeEntry();
     await advanceTimers(18_000);
 
     expect(screen.getByRole('button', { name: 'Resend code in 0:42' })).toBeDisabled();
   });
 
-  it('resends the code after the cooldown', async () => {
+  test('resends the code after the cooldown', async () => {
     const { server } = await renderCodeEntry();
     await advanceTimers(61_000);
     await pressButton('Resend code');
@@ -73,14 +73,14 @@ describe('CodeEntryScreen', () => {
     expect(screen.getByRole('button', { name: 'Resend code in 1:00' })).toBeDisabled();
   });
 
-  it('leads a known driver without a PIN to PIN setup', async () => {
+  test('leads a known driver without a PIN to PIN setup', async () => {
     await renderCodeEntry();
     await verifyCode();
 
     expect(screen.getByText('Create a PIN')).toBeVisible();
   });
 
-  it('leads a known driver with a PIN to PIN unlock', async () => {
+  test('leads a known driver with a PIN to PIN unlock', async () => {
     const { server, driver } = await renderApp();
     await runAndSettle(() => server.revokeSessions(driver.phone));
     await openCodeEntry(driver.phone);
@@ -89,7 +89,7 @@ describe('CodeEntryScreen', () => {
     expect(screen.getByText('Enter your PIN')).toBeVisible();
   });
 
-  it('leads an unknown number to Registration', async () => {
+  test('leads an unknown number to Registration', async () => {
     await renderCodeEntry('+14155550177');
     await verifyCode();
 

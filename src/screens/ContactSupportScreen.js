@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+
 import ConfirmDialog from '../components/ConfirmDialog';
 import FieldError from '../components/FieldError';
 import FormField from '../components/FormField';

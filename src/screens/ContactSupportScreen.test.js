@@ -27,7 +27,7 @@ async function addPhoto() {
 const getTickets = (server) => [...server.tickets.values()];
 
 describe('the message', () => {
-  it('creates a ticket and returns to Profile', async () => {
+  test('creates a ticket and returns to Profile', async () => {
     const { server } = await renderContactSupport();
     await fillForm();
     await pressButton('Send message');
@@ -37,7 +37,7 @@ describe('the message', () => {
     expect(screen.getByText('Vehicle plate')).toBeVisible();
   });
 
-  it('needs a subject and ten characters', async () => {
+  test('needs a subject and ten characters', async () => {
     await renderContactSupport();
     await typeText('Message', 'Too short');
     await pressButton('Send message');
@@ -46,14 +46,14 @@ describe('the message', () => {
     expect(screen.getByText('Write at least 10 characters.')).toBeVisible();
   });
 
-  it('counts its characters', async () => {
+  test('counts its characters', async () => {
     await renderContactSupport();
     await fillForm();
 
     expect(screen.getByText('28 / 1000')).toBeVisible();
   });
 
-  it('names the trip that it was opened from', async () => {
+  test('names the trip that it was opened from', async () => {
     const { server, trips } = await renderApp({ trips: [{}] });
     await pressElement(screen.getByText('Harbor Hotel'));
     await pressButton('Contact support about this trip');
@@ -64,7 +64,7 @@ describe('the message', () => {
     expect(getTickets(server)).toMatchObject([{ tripId: trips[0].id }]);
   });
 
-  it('makes one ticket when it is sent again after a lost response', async () => {
+  test('makes one ticket when it is sent again after a lost response', async () => {
     const { server } = await renderContactSupport();
     server.intercept('createTicket', faults.lostResponse, 1);
     await fillForm();
@@ -75,7 +75,7 @@ describe('the message', () => {
     expect(getTickets(server)).toHaveLength(1);
   });
 
-  it('delivers an edit that follows a lost response', async () => {
+  test('delivers an edit that follows a lost response', async () => {
     const { server } = await renderContactSupport();
     server.intercept('createTicket', faults.lostResponse, 1);
     await fillForm();
@@ -86,7 +86,7 @@ describe('the message', () => {
     expect(getTickets(server).at(-1).message).toBe('Now it does not close at all.');
   });
 
-  it('is kept when the driver declines to discard it', async () => {
+  test('is kept when the driver declines to discard it', async () => {
     await renderContactSupport();
     await fillForm();
     await pressButton('Back');
@@ -95,7 +95,7 @@ describe('the message', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
   });
 
-  it('is discarded after a confirmation', async () => {
+  test('is discarded after a confirmation', async () => {
     await renderContactSupport();
     await fillForm();
     await pressButton('Back');
@@ -106,7 +106,7 @@ describe('the message', () => {
 });
 
 describe('the photo', () => {
-  it('is added to the same ticket after a failed upload', async () => {
+  test('is added to the same ticket after a failed upload', async () => {
     const { server } = await renderContactSupport();
     server.intercept('putTicketAttachment', faults.unreachable, 1);
     await fillForm();
@@ -118,7 +118,7 @@ describe('the photo', () => {
     expect(getTickets(server)).toMatchObject([{ hasAttachment: true }]);
   });
 
-  it('can be removed', async () => {
+  test('can be removed', async () => {
     const { server } = await renderContactSupport();
     await fillForm();
     await addPhoto();
@@ -128,7 +128,7 @@ describe('the photo', () => {
     expect(getTickets(server)).toMatchObject([{ hasAttachment: false }]);
   });
 
-  it('links to settings when the camera is not permitted', async () => {
+  test('links to settings when the camera is not permitted', async () => {
     const { controls } = await renderContactSupport({ phoneState: { isCameraPermitted: false } });
     await addPhoto();
     await pressButton(/allowed to use your camera/);
@@ -136,7 +136,7 @@ describe('the photo', () => {
     expect(controls.store.getState().openedUrls).toEqual(['settings:app']);
   });
 
-  it('is not offered when the server stores none', async () => {
+  test('is not offered when the server stores none', async () => {
     const server = createInMemoryServer();
     server.config = buildAppConfig({ attachmentsEnabled: false });
     await renderContactSupport({ server });
@@ -146,7 +146,7 @@ describe('the photo', () => {
 });
 
 describe('the shortcuts', () => {
-  it.each([
+  test.each([
     ['Call', 'tel:+14155550199'],
     ['Email', 'mailto:support@example.com'],
   ])('%s opens %s', async (label, expectedUrl) => {
@@ -156,14 +156,14 @@ describe('the shortcuts', () => {
     expect(controls.store.getState().openedUrls).toEqual([expectedUrl]);
   });
 
-  it('show the number when no app can call it', async () => {
+  test('show the number when no app can call it', async () => {
     await renderContactSupport({ phoneState: { canOpenLinks: false } });
     await pressButton('Call');
 
     expect(screen.getByText('Call support at +14155550199')).toBeOnTheScreen();
   });
 
-  it('appear after Retry when the contacts failed to load', async () => {
+  test('appear after Retry when the contacts failed to load', async () => {
     const server = createInMemoryServer();
     const removeFault = server.intercept('getAppConfig', faults.unreachable);
     await renderContactSupport({ server });

@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import { ScrollView, View } from 'react-native';
+
 import Banner from '../components/Banner';
 import ConnectionBadge from '../components/ConnectionBadge';
 import LocationIssueBanner from '../components/LocationIssueBanner';

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+
 import DeleteAccountDialog from '../components/account/DeleteAccountDialog';
 import DistanceUnitRow from '../components/account/DistanceUnitRow';
 import DriverCard from '../components/account/DriverCard';
-import MenuRow from '../components/MenuRow';
 import RowGroup from '../components/account/RowGroup';
 import SignOutDialog from '../components/account/SignOutDialog';
 import Badge from '../components/Badge';
 import ConfirmDialog from '../components/ConfirmDialog';
+import MenuRow from '../components/MenuRow';
 import ScreenFrame from '../components/ScreenFrame';
 import ScreenHeader from '../components/ScreenHeader';
 import { useSession } from '../context/SessionContext';
-import { useActiveTripId } from '../hooks/useTrips';
 import useTrackingStatus from '../hooks/useTrackingStatus';
+import { useActiveTripId } from '../hooks/useTrips';
 
 const BADGES_BY_TRACKING_STATUS = {
   ready: { label: 'Ready', tone: 'success', icon: 'checkmark' },

@@ -15,7 +15,7 @@ function queueUnsentAction({ server, services, trips }) {
 }
 
 describe('DriverProfileScreen', () => {
-  it('shows the driver and the vehicle', async () => {
+  test('shows the driver and the vehicle', async () => {
     await renderProfile();
 
     for (const text of ['Priya Raman', '+1 415 555 0100', 'Active', '7ABC123', '12']) {
@@ -23,13 +23,13 @@ describe('DriverProfileScreen', () => {
     }
   });
 
-  it('marks a driver who is awaiting approval', async () => {
+  test('marks a driver who is awaiting approval', async () => {
     await renderProfile({ driver: { status: 'pending' }, trips: [] });
 
     expect(screen.getByText('Pending')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['Ready', {}],
     ['Review', { isBatteryOptimized: true }],
     ['Not ready', { isGpsEnabled: false }],
@@ -39,7 +39,7 @@ describe('DriverProfileScreen', () => {
     expect(screen.getByText(label)).toBeVisible();
   });
 
-  it('changes the distance unit', async () => {
+  test('changes the distance unit', async () => {
     const { services } = await renderProfile();
     await pressButton(/Distance units/);
     await pressElement(screen.getByRole('radio', { name: 'Miles' }));
@@ -47,7 +47,7 @@ describe('DriverProfileScreen', () => {
     expect(services.settings.store.getState().distanceUnit).toBe('mi');
   });
 
-  it('signs out after a confirmation', async () => {
+  test('signs out after a confirmation', async () => {
     await renderProfile();
     await pressButton('Sign out');
     await pressButton('Sign out');
@@ -55,14 +55,14 @@ describe('DriverProfileScreen', () => {
     expect(screen.getByLabelText('Phone number')).toBeVisible();
   });
 
-  it('warns of unsent items before signing out', async () => {
+  test('warns of unsent items before signing out', async () => {
     await queueUnsentAction(await renderProfile());
     await pressButton('Sign out');
 
     expect(screen.getByText(/^This phone has 1 unsent item\./)).toBeVisible();
   });
 
-  it.each(['Sign out', 'Delete account'])('refuses %s during a trip', async (label) => {
+  test.each(['Sign out', 'Delete account'])('refuses %s during a trip', async (label) => {
     const app = await renderProfile();
     await runAndSettle(() => app.startTrip(app.trips[0].id));
     await pressButton(label);
@@ -71,7 +71,7 @@ describe('DriverProfileScreen', () => {
     expect(screen.getByRole('button', { name: 'Open trip' })).toBeEnabled();
   });
 
-  it('deletes the account after a confirmation', async () => {
+  test('deletes the account after a confirmation', async () => {
     const { server } = await renderProfile();
     await pressButton('Delete account');
     await pressButton('Delete account');
@@ -80,14 +80,14 @@ describe('DriverProfileScreen', () => {
     expect(screen.getByText('Your account was deleted')).toBeVisible();
   });
 
-  it('refuses deletion with unsent items', async () => {
+  test('refuses deletion with unsent items', async () => {
     await queueUnsentAction(await renderProfile());
     await pressButton('Delete account');
 
     expect(screen.getByText('Send your trip data first')).toBeVisible();
   });
 
-  it('stays signed in when deletion fails', async () => {
+  test('stays signed in when deletion fails', async () => {
     const { server, services } = await renderProfile();
     server.intercept('deleteCurrentDriver', faults.unreachable);
     await pressButton('Delete account');

@@ -3,11 +3,11 @@ import Skeleton from '../components/Skeleton';
 import FinishedTrip from '../components/trips/FinishedTrip';
 import MissingTrip from '../components/trips/MissingTrip';
 import TripPlaceholderFrame from '../components/trips/TripPlaceholderFrame';
-import { useFinishedTrip } from '../hooks/useHistory';
+import useTripById from '../hooks/useTripById';
 import { hasEnded } from '../utils/tripSelectors';
 
 export default function FinishedTripScreen({ route }) {
-  const { trip, error, refetch } = useFinishedTrip(route.params.tripId);
+  const { trip, error, refetch } = useTripById(route.params.tripId);
 
   if (error?.code === 'not_found') return <MissingTrip />;
   if (trip && hasEnded(trip)) return <FinishedTrip key={trip.id} trip={trip} />;

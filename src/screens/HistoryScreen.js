@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
+
 import AppText from '../components/AppText';
 import DateRangePicker from '../components/history/DateRangePicker';
 import HistoryPlaceholder from '../components/history/HistoryPlaceholder';
@@ -12,7 +13,7 @@ import ScreenHeader from '../components/ScreenHeader';
 import Skeleton from '../components/Skeleton';
 import DayList from '../components/trips/DayList';
 import SavedDataNotice from '../components/trips/SavedDataNotice';
-import { useHistory } from '../hooks/useHistory';
+import useHistory from '../hooks/useHistory';
 import useToday from '../hooks/useToday';
 import { groupByDay } from '../utils/dayGroups';
 import { createRecentRange, formatRange } from '../utils/historyRange';

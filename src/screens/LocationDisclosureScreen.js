@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import FormHeading from '../components/account/FormHeading';
 import AppText from '../components/AppText';
 import Card from '../components/Card';

@@ -10,19 +10,19 @@ describe('LocationDisclosureScreen', () => {
     await pressButton('Set up location');
   });
 
-  it('discloses background use before the system prompt', () => {
+  test('discloses background use before the system prompt', () => {
     expect(screen.getByText(/even when the app is closed or not in use/)).toBeVisible();
     expect(controls.store.getState().locationPermission).toBe('undetermined');
   });
 
-  it('requests the permission when the driver agrees', async () => {
+  test('requests the permission when the driver agrees', async () => {
     await pressButton('Agree and continue');
 
     expect(controls.store.getState().locationPermission).toBe('always');
     expect(screen.getByText('Hi, Priya')).toBeVisible();
   });
 
-  it('requests nothing when the driver declines', async () => {
+  test('requests nothing when the driver declines', async () => {
     await pressButton('Not now');
 
     expect(controls.store.getState().locationPermission).toBe('undetermined');

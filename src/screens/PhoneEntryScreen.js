@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+
 import BrandMark from '../components/account/BrandMark';
 import FormHeading from '../components/account/FormHeading';
 import SignOutBanner from '../components/account/SignOutBanner';

@@ -17,14 +17,14 @@ describe('PhoneEntryScreen', () => {
     ({ server } = await renderApp({ status: 'signedOut' }));
   });
 
-  it('requests a code for the E.164 number and opens Code entry', async () => {
+  test('requests a code for the E.164 number and opens Code entry', async () => {
     await sendCode('0044 (0)20 7946-0958');
 
     expect(server.getRequests('requestCode')[0].body).toEqual({ phone: '+442079460958' });
     expect(screen.getByText('Sent to +44 20 7946 0958')).toBeVisible();
   });
 
-  it('refuses an incomplete number without a request', async () => {
+  test('refuses an incomplete number without a request', async () => {
     await sendCode('555 0100');
 
     expect(screen.getByText(/^Invalid number/)).toBeOnTheScreen();
@@ -32,14 +32,14 @@ describe('PhoneEntryScreen', () => {
     expect(server.getRequests('requestCode')).toEqual([]);
   });
 
-  it('marks a number that the server refuses', async () => {
+  test('marks a number that the server refuses', async () => {
     server.intercept('requestCode', faults.apiError(400, 'invalid_phone'));
     await sendCode();
 
     expect(screen.getByText('We can’t send a code to this number.')).toBeVisible();
   });
 
-  it('says how long to wait after too many requests', async () => {
+  test('says how long to wait after too many requests', async () => {
     const headers = { 'retry-after': '42' };
     server.intercept('requestCode', faults.apiError(429, 'rate_limited', { headers }));
     await sendCode();
@@ -47,7 +47,7 @@ describe('PhoneEntryScreen', () => {
     expect(screen.getByText('Too many requests. Try again in 42 seconds.')).toBeOnTheScreen();
   });
 
-  it('keeps the number when the server is unreachable', async () => {
+  test('keeps the number when the server is unreachable', async () => {
     server.intercept('requestCode', faults.unreachable);
     await sendCode();
 
@@ -55,7 +55,7 @@ describe('PhoneEntryScreen', () => {
     expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('+1 415 555 0100');
   });
 
-  it('ignores a second tap while it is busy', async () => {
+  test('ignores a second tap while it is busy', async () => {
     server.intercept('requestCode', faults.noResponse);
     await sendCode();
     await pressButton('Send code');
@@ -64,7 +64,7 @@ describe('PhoneEntryScreen', () => {
     expect(server.getRequests('requestCode')).toHaveLength(1);
   });
 
-  it('reuses the pending code after Back', async () => {
+  test('reuses the pending code after Back', async () => {
     await sendCode();
     await pressButton('Back');
     await finishTransition();

@@ -12,20 +12,20 @@ describe('PinSetupScreen', () => {
     });
   });
 
-  it('opens the Dashboard after two matching entries', async () => {
+  test('opens the Dashboard after two matching entries', async () => {
     await enterPin('1357');
     await enterPin('1357');
 
     expect(screen.getByText('Hi, Priya')).toBeVisible();
   });
 
-  it('asks for notification permission once the PIN is set', async () => {
+  test('asks for notification permission once the PIN is set', async () => {
     await enterPin('13571357');
 
     expect(app.controls.store.getState().notificationPermission).toBe('granted');
   });
 
-  it('starts again after a mismatch', async () => {
+  test('starts again after a mismatch', async () => {
     await enterPin('1357');
     await enterPin('1358');
 
@@ -33,14 +33,14 @@ describe('PinSetupScreen', () => {
     expect(screen.getByText(/^The PINs didn’t match/)).toBeVisible();
   });
 
-  it('deletes the last digit', async () => {
+  test('deletes the last digit', async () => {
     await enterPin('135');
     await pressButton('Delete last digit');
 
     expect(screen.getByLabelText('2 of 4 digits entered')).toBeVisible();
   });
 
-  it('reports a PIN that could not be stored', async () => {
+  test('reports a PIN that could not be stored', async () => {
     await runAndSettle(() => app.controls.setKeychainLocked(true));
     await enterPin('13571357');
 

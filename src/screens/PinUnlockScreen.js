@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import PinEntry from '../components/account/PinEntry';
 import Badge from '../components/Badge';
 import ConfirmDialog from '../components/ConfirmDialog';

@@ -14,21 +14,21 @@ async function renderLockDuringTrip() {
 }
 
 describe('PinUnlockScreen', () => {
-  it('unlocks with the correct PIN', async () => {
+  test('unlocks with the correct PIN', async () => {
     await renderApp({ status: 'locked' });
     await enterPin();
 
     expect(screen.getByText('Hi, Priya')).toBeVisible();
   });
 
-  it('counts the tries that are left', async () => {
+  test('counts the tries that are left', async () => {
     await renderApp({ status: 'locked' });
     await enterPin(WRONG_PIN.repeat(2));
 
     expect(screen.getByText('Wrong PIN. 3 tries left.')).toBeVisible();
   });
 
-  it('signs out after five wrong tries, and says why', async () => {
+  test('signs out after five wrong tries, and says why', async () => {
     await renderApp({ status: 'locked' });
     await enterPin(WRONG_PIN.repeat(5));
 
@@ -36,20 +36,20 @@ describe('PinUnlockScreen', () => {
     expect(screen.getByText('Too many wrong PINs')).toBeVisible();
   });
 
-  it('says that tracking continues during a trip', async () => {
+  test('says that tracking continues during a trip', async () => {
     await renderLockDuringTrip();
 
     expect(screen.getByText('Trip tracking is still on')).toBeVisible();
   });
 
-  it('warns before the last try that tracking would stop', async () => {
+  test('warns before the last try that tracking would stop', async () => {
     await renderLockDuringTrip();
     await enterPin(WRONG_PIN.repeat(4));
 
     expect(screen.getByText(/signs you out and stops trip tracking/)).toBeVisible();
   });
 
-  it('signs out through Forgot PIN after a confirmation', async () => {
+  test('signs out through Forgot PIN after a confirmation', async () => {
     await renderApp({ status: 'locked' });
     await pressButton('Forgot PIN?');
     await pressButton('Sign out');
@@ -57,7 +57,7 @@ describe('PinUnlockScreen', () => {
     expect(screen.getByLabelText('Phone number')).toBeVisible();
   });
 
-  it('refuses Forgot PIN without a connection', async () => {
+  test('refuses Forgot PIN without a connection', async () => {
     const { server, services } = await renderApp({ status: 'locked' });
     server.intercept('logoutDriver', faults.unreachable);
     await pressButton('Forgot PIN?');

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+
 import EmptyState from '../components/EmptyState';
 import FormFrame from '../components/FormFrame';
 import PillButton from '../components/PillButton';
@@ -8,7 +9,9 @@ import { useActiveTripId } from '../hooks/useTrips';
 export default function RecoveryScreen({ resetErrorBoundary }) {
   const queryClient = useQueryClient();
   const hasActiveTrip = Boolean(useActiveTripId());
-  const reassurance = hasActiveTrip ? 'Your trip is still being tracked.' : 'Your trips are safe.';
+  const tripStatusText = hasActiveTrip
+    ? 'Your trip is still being tracked.'
+    : 'Your trips are safe.';
 
   function reload() {
     // A cached response may be what failed to render.
@@ -21,7 +24,7 @@ export default function RecoveryScreen({ resetErrorBoundary }) {
       <EmptyState
         icon="construct-outline"
         title="Something went wrong"
-        body={`${reassurance} Reload to carry on.`}
+        body={`${tripStatusText} Reload to carry on.`}
       />
     </FormFrame>
   );

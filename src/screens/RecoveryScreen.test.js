@@ -21,16 +21,16 @@ describe('RecoveryScreen', () => {
     await pressButton('Open map');
   });
 
-  it('appears after a render error, while tracking continues', () => {
+  test('appears after a render error, while tracking continues', () => {
     expect(screen.getByText(/^Your trip is still being tracked/)).toBeVisible();
     expect(controls.store.getState().isTracking).toBe(true);
   });
 
-  it('reports the error', () => {
+  test('reports the error', () => {
     expect(controls.store.getState().recordedErrors).toEqual([renderError]);
   });
 
-  it('reloads to the Dashboard', async () => {
+  test('reloads to the Dashboard', async () => {
     await pressButton('Reload');
 
     expect(screen.getByText('Hi, Priya')).toBeVisible();

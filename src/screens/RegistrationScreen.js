@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+
 import FormHeading from '../components/account/FormHeading';
 import TermsField from '../components/account/TermsField';
 import ConfirmDialog from '../components/ConfirmDialog';

@@ -22,7 +22,7 @@ describe('RegistrationScreen', () => {
     await mountApp(app);
   });
 
-  it('creates a pending driver and leads to PIN setup', async () => {
+  test('creates a pending driver and leads to PIN setup', async () => {
     await fillForm({ name: ' Lena Ortiz ', plate: '8kxt214' });
     await pressButton('Register');
 
@@ -35,7 +35,7 @@ describe('RegistrationScreen', () => {
     expect(screen.getByText('Create a PIN')).toBeVisible();
   });
 
-  it('shows an error for each empty field', async () => {
+  test('shows an error for each empty field', async () => {
     await pressButton('Register');
 
     expect(screen.getByText('Enter your full name.')).toBeVisible();
@@ -44,7 +44,7 @@ describe('RegistrationScreen', () => {
     expect(screen.getByText('Accept the terms to continue.')).toBeVisible();
   });
 
-  it('toasts the terms error when it is the only one', async () => {
+  test('toasts the terms error when it is the only one', async () => {
     await fillForm();
     await pressElement(screen.getByRole('checkbox'));
     await pressButton('Register');
@@ -52,7 +52,7 @@ describe('RegistrationScreen', () => {
     expect(screen.getAllByText('Accept the terms to continue.')).toHaveLength(2);
   });
 
-  it('marks a field that the server refuses', async () => {
+  test('marks a field that the server refuses', async () => {
     const fields = { plate: 'is invalid' };
     app.server.intercept('registerDriver', faults.apiError(400, 'invalid_request', { fields }));
     await fillForm();
@@ -61,7 +61,7 @@ describe('RegistrationScreen', () => {
     expect(screen.getByText(/^This wasn’t accepted/)).toBeVisible();
   });
 
-  it('keeps the values when the server is unreachable', async () => {
+  test('keeps the values when the server is unreachable', async () => {
     app.server.intercept('registerDriver', faults.unreachable);
     await fillForm();
     await pressButton('Register');
@@ -70,13 +70,13 @@ describe('RegistrationScreen', () => {
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Lena Ortiz');
   });
 
-  it('opens the terms', async () => {
+  test('opens the terms', async () => {
     await pressElement(screen.getByRole('link', { name: 'Read the terms' }));
 
     expect(app.controls.store.getState().openedUrls).toEqual([app.server.config.termsUrl]);
   });
 
-  it('returns to Phone entry after a confirmation', async () => {
+  test('returns to Phone entry after a confirmation', async () => {
     await pressButton('Back');
     await pressButton('Leave');
 

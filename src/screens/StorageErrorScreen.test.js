@@ -11,14 +11,14 @@ async function launchWithLockedKeychain() {
 }
 
 describe('StorageErrorScreen', () => {
-  it('replaces the splash screen when the stored data cannot be read', async () => {
+  test('replaces the splash screen when the stored data cannot be read', async () => {
     const app = await launchWithLockedKeychain();
 
     expect(app.adapters.splashScreen.hide).toHaveBeenCalled();
     expect(screen.getByText('Couldn’t open your saved data')).toBeVisible();
   });
 
-  it('leads to the PIN lock once Retry succeeds', async () => {
+  test('leads to the PIN lock once Retry succeeds', async () => {
     const app = await launchWithLockedKeychain();
     app.controls.setKeychainLocked(false);
     await pressButton('Retry');

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
+
 import CheckRow from '../components/account/CheckRow';
 import RowGroup from '../components/account/RowGroup';
 import Banner from '../components/Banner';

@@ -12,13 +12,13 @@ async function renderTrackingCheck(phoneState) {
 }
 
 describe('TrackingCheckScreen', () => {
-  it('says when the phone is ready', async () => {
+  test('says when the phone is ready', async () => {
     await renderTrackingCheck();
 
     expect(screen.getByText('Ready to track')).toBeVisible();
   });
 
-  it.each([
+  test.each([
     ['Location permission: Needs fixing', { locationPermission: 'denied' }, 'settings:app'],
     ['Location permission: Needs fixing', { locationPermission: 'foregroundOnly' }, 'settings:app'],
     ['Precise location: Needs fixing', { locationPermission: 'approximate' }, 'settings:app'],
@@ -33,21 +33,21 @@ describe('TrackingCheckScreen', () => {
     expect(controls.store.getState().openedUrls).toEqual([expectedUrl]);
   });
 
-  it('requests a notification permission that was never asked for', async () => {
+  test('requests a notification permission that was never asked for', async () => {
     await renderTrackingCheck({ notificationPermission: 'undetermined' });
     await pressButton('Allow notifications');
 
     expect(screen.getByLabelText('Notifications: OK')).toBeVisible();
   });
 
-  it('warns of a lost connection', async () => {
+  test('warns of a lost connection', async () => {
     const { controls } = await renderTrackingCheck();
     await runAndSettle(() => controls.setNetworkConnected(false));
 
     expect(screen.getByLabelText('Connection: Warning')).toBeVisible();
   });
 
-  it('warns when the last fix is a minute old', async () => {
+  test('warns when the last fix is a minute old', async () => {
     const app = await renderTrackingCheck();
     await runAndSettle(() => app.startTrip(app.trips[0].id));
     await runAndSettle(() => app.controls.emitFixes([buildFix()]));
@@ -56,7 +56,7 @@ describe('TrackingCheckScreen', () => {
     expect(screen.getByText(/^1 min ago\. Keep the phone/)).toBeVisible();
   });
 
-  it('sends unsent items on request', async () => {
+  test('sends unsent items on request', async () => {
     const { server, services, trips } = await renderTrackingCheck();
     server.intercept('acceptTrip', faults.unreachable, 1);
     await runAndSettle(() => services.trips.accept(trips[0].id));

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+
 import FinishedTrip from '../components/trips/FinishedTrip';
 import MissingTrip from '../components/trips/MissingTrip';
 import TripDetail from '../components/trips/TripDetail';

@@ -1,7 +1,7 @@
 /** @import { TokenResponse, VerifyResponse } from './apiTypes' */
 
 // The server waits for its SMS gateway before it responds.
-const CODE_REQUEST_TIMEOUT_MS = 20000;
+const CODE_REQUEST_TIMEOUT_MS = 20_000;
 
 export function createAuthApi(sendRequest) {
   return {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createDeadline } from '../utils/deadline';
 import { updateStore } from '../utils/updateStore';
 
-const OFFLINE_DELAY_MS = 30000;
+const OFFLINE_DELAY_MS = 30_000;
 
 /** Derives the connection badge from the phone's network and the socket. */
 export function createConnectionStatus(timers) {

@@ -1,10 +1,10 @@
 /** @import { DriverEvent } from './apiTypes' */
 import { createDeadline } from '../utils/deadline';
 
-const CONNECT_TIMEOUT_MS = 10000;
-const HEARTBEAT_TIMEOUT_MS = 15000;
+const CONNECT_TIMEOUT_MS = 10_000;
+const HEARTBEAT_TIMEOUT_MS = 15_000;
 const MIN_RECONNECT_DELAY_MS = 1000;
-const MAX_RECONNECT_DELAY_MS = 30000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 const JITTER_RATIO = 0.3;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
@@ -37,7 +37,7 @@ export function createEventSocket({
   onEvent,
   onRefused,
 }) {
-  const silenceDeadline = createDeadline(timers, scheduleReconnect);
+  const messageDeadline = createDeadline(timers, scheduleReconnect);
   const reconnectDeadline = createDeadline(timers, connect);
   let currentSocket = null;
   let isConnected = false;
@@ -50,7 +50,7 @@ export function createEventSocket({
   }
 
   function stop() {
-    silenceDeadline.clear();
+    messageDeadline.clear();
     reconnectDeadline.clear();
     const socket = currentSocket;
     currentSocket = null;
@@ -68,7 +68,7 @@ export function createEventSocket({
     const event = parseEvent(text);
     if (!event?.type) return;
     failureCount = 0;
-    silenceDeadline.set(HEARTBEAT_TIMEOUT_MS);
+    messageDeadline.set(HEARTBEAT_TIMEOUT_MS);
     setConnected(true);
     if (event.type !== 'heartbeat') onEvent(event);
   }
@@ -84,7 +84,7 @@ export function createEventSocket({
     stop();
     const socket = createSocket(url, getToken());
     currentSocket = socket;
-    silenceDeadline.set(CONNECT_TIMEOUT_MS);
+    messageDeadline.set(CONNECT_TIMEOUT_MS);
     socket.onopen = () => {
       // Closing a socket that is still connecting does not cancel its handshake.
       if (socket !== currentSocket) socket.close();
@@ -98,13 +98,13 @@ export function createEventSocket({
   }
 
   function checkDeadlines() {
-    silenceDeadline.check();
+    messageDeadline.check();
     reconnectDeadline.check();
   }
 
   /** Connects at once, unless a socket is alive or connecting. */
   function start() {
-    silenceDeadline.check();
+    messageDeadline.check();
     if (currentSocket) return;
     failureCount = 0;
     connect();

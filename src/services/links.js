@@ -1,6 +1,6 @@
 /** Opens other apps. Each function rejects when no installed app handles its link. */
 export function createLinks({ linking, platform }) {
-  function navigateTo({ lat, lng }) {
+  function openNavigation({ lat, lng }) {
     const destination = `${lat.toFixed(6)},${lng.toFixed(6)}`;
     return linking.openUrl(
       platform === 'ios'
@@ -10,9 +10,9 @@ export function createLinks({ linking, platform }) {
   }
 
   return {
-    navigateTo,
-    call: (phone) => linking.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
-    email: (address) => linking.openUrl(`mailto:${address}`),
+    openNavigation,
+    openDialer: (phone) => linking.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`),
+    openMailApp: (address) => linking.openUrl(`mailto:${address}`),
     openUrl: (url) => linking.openUrl(url),
   };
 }

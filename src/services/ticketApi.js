@@ -1,6 +1,6 @@
 /** @import { SupportTicket, TicketRequest } from './apiTypes' */
 
-const UPLOAD_TIMEOUT_MS = 60000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 export function createTicketApi(sendRequest) {
   return {

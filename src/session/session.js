@@ -33,7 +33,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
   let isRevoking = false;
   let lockTimeout = null;
 
-  function publish(changes) {
+  function publishState(changes) {
     const { driver, pin } = record.read();
     updateStore(store, {
       status: getStatus(record.read(), isUnlocked),
@@ -44,9 +44,9 @@ export function createSession({ api, secureStore, random, crashReporter }) {
   }
 
   /** Publishes `changes` even if the keychain refuses them; the next write includes them. */
-  async function commit(changes, stateChanges) {
+  async function commitChanges(changes, stateChanges) {
     const write = record.update(changes).catch(crashReporter.recordError);
-    publish(stateChanges);
+    publishState(stateChanges);
     await write;
   }
 
@@ -61,7 +61,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
   function endSession(signOutReason, { keepsPin = false } = {}) {
     isUnlocked = false;
     const pin = keepsPin ? record.read().pin : null;
-    return commit({ token: null, renewAt: null, driver: null, pin }, { signOutReason });
+    return commitChanges({ token: null, renewAt: null, driver: null, pin }, { signOutReason });
   }
 
   /** Signs out at once. The server revokes the token if it can be reached. */
@@ -101,21 +101,24 @@ export function createSession({ api, secureStore, random, crashReporter }) {
     await record.load();
     // The process may have ended between the last wrong try and its sign-out.
     if (record.read().pin?.failedTryCount >= MAX_PIN_TRIES) await signOut('pinLockout');
-    publish();
+    publishState();
   }
 
   async function verifyCode(phone, code) {
     const { token, driver } = await api.auth.verifyCode(phone, code);
     const { pin } = record.read();
     const ownPin = driver && pin?.driverId === driver.id ? pin : null;
-    await commit({ ...createTokenFields(token), driver, pin: ownPin }, { signOutReason: null });
+    await commitChanges(
+      { ...createTokenFields(token), driver, pin: ownPin },
+      { signOutReason: null },
+    );
   }
 
   /** Stores the result of `fetchChanges`, unless the session ended or changed meanwhile. */
   async function updateFromServer(fetchChanges) {
     const token = getToken();
     const changes = await fetchChanges();
-    if (token === getToken()) await commit(changes);
+    if (token === getToken()) await commitChanges(changes);
   }
 
   function register(registration) {
@@ -142,7 +145,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
     await record.save({ pin: { ...pinHash, driverId: driver.id, failedTryCount: 0 } });
     // The app may have locked or signed out during the write.
     if (store.getState().status === 'pinSetup') isUnlocked = true;
-    publish();
+    publishState();
   }
 
   function verifyPin(pin) {
@@ -154,9 +157,9 @@ export function createSession({ api, secureStore, random, crashReporter }) {
       const failedTryCount = storedPin.failedTryCount + 1;
       await record.save({ pin: { ...storedPin, failedTryCount } });
       const isMatch = isMatchingPin(pin, storedPin);
-      if (isMatch) await commit({ pin: { ...storedPin, failedTryCount: 0 } });
+      if (isMatch) await commitChanges({ pin: { ...storedPin, failedTryCount: 0 } });
       else if (failedTryCount >= MAX_PIN_TRIES) await signOut('pinLockout');
-      else publish();
+      else publishState();
       return isMatch;
     });
   }
@@ -165,7 +168,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
     const isMatch = await verifyPin(pin);
     if (isMatch && getToken()) {
       isUnlocked = true;
-      publish();
+      publishState();
     }
     return isMatch;
   }
@@ -175,7 +178,7 @@ export function createSession({ api, secureStore, random, crashReporter }) {
       lockTimeout = startLockTimeout();
     } else if (isUnlocked && lockTimeout?.hasExpired()) {
       isUnlocked = false;
-      publish();
+      publishState();
     }
   }
 

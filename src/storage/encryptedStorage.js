@@ -78,7 +78,7 @@ export function createEncryptedStorage({ keyValueStore, secureStore, cipher, cra
     });
   }
 
-  /** Writes `value` only beside the reserve, so that points never take the room of a Complete. */
+  /** Writes `value` only beside the reserve, so that points never use the space of a Complete. */
   function setBulkValue(key, value) {
     return writeValue(value, async (ciphertext) => {
       if (!hasReserve) {

@@ -1,5 +1,6 @@
 import { DarkTheme } from '@react-navigation/native';
 import { MD3DarkTheme } from 'react-native-paper';
+
 import { colors } from './tokens';
 
 export const paperTheme = {

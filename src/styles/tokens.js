@@ -35,6 +35,8 @@ export const typography = {
   overline: { fontSize: 12, lineHeight: 16, fontWeight: '700', letterSpacing: 1.2 },
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const radii = { input: 16, card: 20, panel: 28 };
 
 export const sizes = {

@@ -1,13 +1,13 @@
 import { isDue } from '../utils/deadline';
 
 const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60000;
+const MAX_RETRY_DELAY_MS = 60_000;
 
 export const MAX_COMPLETION_ATTEMPTS = 20;
 export const NO_ATTEMPTS = { attempts: 0, nextAttemptAt: 0, lastError: null };
 
 /** Returns the delay after `attempts` failed attempts: 2, 4, 8, 16, 32, then 60 s. */
-export function getRetryDelayMs(attempts) {
+function getRetryDelayMs(attempts) {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS);
 }
 

@@ -33,7 +33,7 @@ export function startCoordinator({
     session,
     openSync,
     loadPreferences: () =>
-      Promise.all([config.load(), settings.load(), runSafely(readiness.refresh())]),
+      Promise.all([config.load(), settings.load(), suppressErrors(readiness.refresh())]),
     onOpened: handleDriverOpened,
     onClosed: handleDriverClosed,
   });
@@ -44,11 +44,11 @@ export function startCoordinator({
     getToken: session.getToken,
     onConnectedChange: handleSocketChange,
     onEvent: handleServerEvent,
-    onRefused: () => runSafely(session.refreshDriver()),
+    onRefused: () => suppressErrors(session.refreshDriver()),
   });
 
-  /** For work that no caller waits for, and that a later event repeats if the server is away. */
-  function runSafely(promise) {
+  /** Drops an API error, because a later event repeats the work, and reports any other. */
+  function suppressErrors(promise) {
     return promise.catch(ignoreApiError).catch(crashReporter.recordError);
   }
 
@@ -65,9 +65,9 @@ export function startCoordinator({
   function resync() {
     if (!getWorker()) return;
     getWorker().resync();
-    runSafely(session.refreshDriver().then(session.renewTokenIfDue));
-    runSafely(config.refresh());
-    runSafely(tracker.loadServerPath());
+    suppressErrors(session.refreshDriver().then(session.renewTokenIfDue));
+    suppressErrors(config.refresh());
+    suppressErrors(tracker.loadServerPath());
   }
 
   function syncTracker(isResumed) {
@@ -85,7 +85,7 @@ export function startCoordinator({
   function syncBackgroundTask() {
     const setRegistration = () =>
       backgroundTask.setRegistered(needsBackgroundTask(tripStore.getState()));
-    return runSafely(backgroundTaskMutex.runExclusive(setRegistration));
+    return suppressErrors(backgroundTaskMutex.runExclusive(setRegistration));
   }
 
   function recordWaitingCallbacks() {
@@ -94,11 +94,11 @@ export function startCoordinator({
 
   function handleDriverOpened() {
     syncTracker(true);
-    runSafely(recordWaitingCallbacks());
+    suppressErrors(recordWaitingCallbacks());
     syncBackgroundTask();
     syncSocket();
     resync();
-    runSafely(pushService.register());
+    suppressErrors(pushService.register());
   }
 
   async function handleDriverClosed() {
@@ -113,7 +113,7 @@ export function startCoordinator({
 
   // An event's content is not used: it may be late, and a fetch is always current.
   function handleServerEvent({ type }) {
-    if (type === 'driver.updated') runSafely(session.refreshDriver());
+    if (type === 'driver.updated') suppressErrors(session.refreshDriver());
     else getWorker()?.fetchTrips();
   }
 
@@ -130,7 +130,7 @@ export function startCoordinator({
     await getWorker()?.run();
   }
 
-  async function handleWakeUp() {
+  async function syncInBackground() {
     await lifecycle.reconcile();
     await getWorker()?.resync();
   }
@@ -160,7 +160,7 @@ export function startCoordinator({
     }
     // Registration links to the terms, whose address is in the configuration.
     if (state.status === 'registering' && previous.status !== 'registering') {
-      runSafely(config.refresh());
+      suppressErrors(config.refresh());
     }
   });
 
@@ -170,7 +170,7 @@ export function startCoordinator({
       const activeTrip = state.trips.find((trip) => trip.id === state.activeTripId);
       const isResumed = activeTrip?.syncState === 'synced';
       syncTracker(isResumed);
-      runSafely(tracker.loadServerPath());
+      suppressErrors(tracker.loadServerPath());
     }
     if (needsBackgroundTask(state) !== needsBackgroundTask(previous)) syncBackgroundTask();
   });
@@ -182,10 +182,10 @@ export function startCoordinator({
   });
 
   adapters.location.defineTask(handleLocationCallback);
-  backgroundTask.defineTask(handleWakeUp);
-  pushService.onMessage(handleWakeUp);
+  backgroundTask.defineTask(syncInBackground);
+  pushService.onMessage(syncInBackground);
   adapters.network.subscribe(connection.setNetworkConnected);
-  adapters.appState.subscribe((isForeground) => runSafely(handleAppState(isForeground)));
+  adapters.appState.subscribe((isForeground) => suppressErrors(handleAppState(isForeground)));
   lifecycle.reconcile();
 
   return lifecycle;

@@ -45,7 +45,7 @@ export async function openDriverSync({
   const { signal } = abortController;
   const queue = await loadActionQueue({ storage, driverId, crashReporter });
   const cache = await loadTripCache({ storage, driverId, getLocalWork });
-  const waitingDeadline = createDeadline(timers, publish);
+  const waitingDeadline = createDeadline(timers, publishState);
 
   function getLocalWork(tripId) {
     const types = queue.transitions.getForTrip(tripId).map((action) => action.type);
@@ -79,7 +79,7 @@ export async function openDriverSync({
       .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt));
   }
 
-  function publish() {
+  function publishState() {
     if (signal.aborted) return;
     const state = store.getState();
     const trips = reuseItems(state.trips, deriveTrips());
@@ -106,13 +106,13 @@ export async function openDriverSync({
 
   async function handleProgress() {
     if (signal.aborted) return;
-    publish();
+    publishState();
     const syncedTripIds = queue.points.getTripIds().filter((tripId) => !isPathNeeded(tripId));
     await Promise.all(syncedTripIds.map(queue.points.removeTrip));
   }
 
   async function handleTripChanges(changes) {
-    publish();
+    publishState();
     if (changes.length > 0 && !signal.aborted) await onTripChanges(changes);
   }
 
@@ -135,7 +135,7 @@ export async function openDriverSync({
   });
 
   function refreshWaitingState() {
-    publish();
+    publishState();
     if (queue.transitions.getAll().every(isWaiting)) return;
     waitingDeadline.set(WAITING_DELAY_MS);
   }
@@ -146,7 +146,7 @@ export async function openDriverSync({
   }
 
   function withPublish(updateCache) {
-    return (tripId) => updateCache(tripId).then(publish);
+    return (tripId) => updateCache(tripId).then(publishState);
   }
 
   async function close() {

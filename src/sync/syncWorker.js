@@ -1,7 +1,7 @@
 import { createDeadline, isDue } from '../utils/deadline';
 import { countFailedAttempt, getRetryWaitMs, isStalled, NO_ATTEMPTS } from './backoff';
 
-const DELAY_AFTER_ERROR_MS = 10000;
+const DELAY_AFTER_ERROR_MS = 10_000;
 
 /**
  * Creates the one serial worker that fetches trips and sends the queue. The queue is a set of
@@ -19,14 +19,14 @@ export function createSyncWorker({
   onProgress,
   onFetchStateChange,
 }) {
-  const wakeDeadline = createDeadline(timers, run);
+  const nextRunDeadline = createDeadline(timers, run);
   let activeRun = null;
   let isPassRequested = false;
   let isFlushRequested = false;
   let pendingFetch = null;
   let nextUploadAt = 0;
 
-  signal.addEventListener('abort', wakeDeadline.clear);
+  signal.addEventListener('abort', nextRunDeadline.clear);
 
   function getUploadWaitMs() {
     const now = Date.now();
@@ -116,8 +116,8 @@ export function createSyncWorker({
       if (!signal.aborted) crashReporter.recordError(error);
     }
     activeRun = null;
-    if (waitMs === Infinity || signal.aborted) wakeDeadline.clear();
-    else wakeDeadline.set(waitMs);
+    if (waitMs === Infinity || signal.aborted) nextRunDeadline.clear();
+    else nextRunDeadline.set(waitMs);
   }
 
   /** Does the work that is due. Resolves when the worker is idle, and never rejects. */

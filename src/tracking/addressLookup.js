@@ -1,7 +1,7 @@
 import { ignoreApiError } from '../services/apiError';
 import { isDue } from '../utils/deadline';
 
-const LOOKUP_INTERVAL_MS = 30000;
+const LOOKUP_INTERVAL_MS = 30_000;
 
 /** Creates a throttled reverse geocoder. `onResult` receives the address, or null on a failure. */
 export function createAddressLookup(geocodeApi) {

@@ -1,9 +1,9 @@
 import { sortUniquePoints } from './distance';
 
-const MIN_CLOCK_STEP_MS = 30000;
+const MIN_CLOCK_STEP_MS = 30_000;
 const CLOCK_STEP_CALLBACK_COUNT = 3;
 // The true time across a clock step is unknown. This is long enough not to look like a jump.
-const GAP_ACROSS_CLOCK_STEP_MS = 10000;
+const GAP_ACROSS_CLOCK_STEP_MS = 10_000;
 
 /**
  * Puts a trip's fixes on one increasing timeline. A fix that is not newer than the last one is

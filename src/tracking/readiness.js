@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { updateStore } from '../utils/updateStore';
 
 /** Returns the first condition for starting a trip that is not met, or null. */
-export function getLocationIssue(state) {
+function getLocationIssue(state) {
   if (state.foregroundPermission === 'undetermined') return 'undetermined';
   // With Location Services off, iOS also reports the permission as denied.
   if (!state.isGpsEnabled) return 'gpsOff';

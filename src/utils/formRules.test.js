@@ -1,11 +1,11 @@
 import { registrationRules, ticketRules } from './formRules';
 
 describe('the seats rule', () => {
-  it.each(['1', '60', ' 14 '])('accepts %j', (text) => {
+  test.each(['1', '60', ' 14 '])('accepts %j', (text) => {
     expect(registrationRules.seats.validate(text)).toBe(true);
   });
 
-  it.each(['', '0', '61', '2.5', '1e1', '-3'])('refuses %j', (text) => {
+  test.each(['', '0', '61', '2.5', '1e1', '-3'])('refuses %j', (text) => {
     expect(registrationRules.seats.validate(text)).toBe('Enter a number from 1 to 60.');
   });
 });
@@ -13,15 +13,15 @@ describe('the seats rule', () => {
 describe('the message rules', () => {
   const { minLength, maxLength } = ticketRules.message.validate;
 
-  it('count an emoji as one character', () => {
+  test('count an emoji as one character', () => {
     expect(maxLength('🚐'.repeat(1000))).toBe(true);
   });
 
-  it('refuse 1,001 characters', () => {
+  test('refuse 1,001 characters', () => {
     expect(maxLength('a'.repeat(1001))).toBe('Use 1000 characters or fewer.');
   });
 
-  it('ignore surrounding spaces', () => {
+  test('ignore surrounding spaces', () => {
     expect(minLength('  Too short  ')).toBe('Write at least 10 characters.');
   });
 });

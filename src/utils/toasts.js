@@ -1,4 +1,5 @@
 import { toast } from '@backpackapp-io/react-native-toast';
+
 import ToastCard from '../components/shell/ToastCard';
 import { getErrorMessage } from './getErrorMessage';
 

@@ -29,3 +29,7 @@ export function getTodayCounts(trips, now) {
 
 /** A 'sending' trip is left out, so that the tag does not flash on a good connection. */
 export const isSyncDelayed = (trip) => trip.syncState === 'waiting' || trip.syncState === 'stalled';
+
+export function getPassengerStat({ passengerCount }) {
+  return { label: passengerCount === 1 ? 'Passenger' : 'Passengers', value: passengerCount };
+}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
 import { colors } from '../../styles/tokens';
 
 /** A route drawn as an A, from the pickup's ring to the drop-off's square. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import useTrackingRemedies from '../../hooks/useTrackingRemedies';
 import AppText from '../AppText';
 import Icon from '../Icon';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+
 import { CODE_LENGTH } from '../../utils/formRules';
 import AppText from '../AppText';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+
 import { useServices } from '../../context/ServicesContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useServiceStore from '../../hooks/useServiceStore';

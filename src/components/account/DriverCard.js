@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { getInitials } from '../../utils/getInitials';
 import { formatPhoneNumber } from '../../utils/phoneNumber';
 import AccentGradient from '../AccentGradient';

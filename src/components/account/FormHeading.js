@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import useIsShortLayout from '../../hooks/useIsShortLayout';
 import AppText from '../AppText';
 

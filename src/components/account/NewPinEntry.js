@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { useServices } from '../../context/ServicesContext';
 import PinEntry from './PinEntry';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+
 import { useServices } from '../../context/ServicesContext';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useAsyncAction from '../../hooks/useAsyncAction';

@@ -1,4 +1,5 @@
 import { Pressable, useWindowDimensions, View } from 'react-native';
+
 import AppText from '../AppText';
 import Icon from '../Icon';
 

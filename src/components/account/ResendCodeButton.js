@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useCodeRequest from '../../hooks/useCodeRequest';
 import useNow from '../../hooks/useNow';

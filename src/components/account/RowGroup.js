@@ -1,4 +1,5 @@
 import { Children } from 'react';
+
 import Card from '../Card';
 import Divider from '../Divider';
 import SectionHeading from '../SectionHeading';

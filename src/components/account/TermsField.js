@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
+
 import { useServices } from '../../context/ServicesContext';
 import useAppConfig from '../../hooks/useAppConfig';
 import { registrationRules } from '../../utils/formRules';

@@ -4,6 +4,7 @@ import { Modal, useWindowDimensions, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Calendar } from 'react-native-paper-dates';
 import { useReducedMotion } from 'react-native-reanimated';
+
 import { useSession } from '../../context/SessionContext';
 import { paperTheme } from '../../styles/theme';
 import { colors, sizes } from '../../styles/tokens';

@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import { View } from 'react-native';
+
 import useFormats from '../../hooks/useFormats';
 import { getChartBars } from '../../utils/historyChart';
 import { getLastDay } from '../../utils/historyRange';

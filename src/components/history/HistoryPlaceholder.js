@@ -2,7 +2,7 @@ import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import Skeleton from '../Skeleton';
 
-/** What stands where there are no trips to show. `history` is the result of `useHistory`. */
+/** The loading, error or empty state of the list. `history` is the result of `useHistory`. */
 export default function HistoryPlaceholder({ history }) {
   if (history.hasLoaded) {
     return (

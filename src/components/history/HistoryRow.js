@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { Pressable, View } from 'react-native';
+
 import useFormats from '../../hooks/useFormats';
 import { formatDuration } from '../../utils/formatDuration';
 import { getEndTime, getStopName, isSyncDelayed } from '../../utils/tripSelectors';

@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+
 import { colors } from '../../styles/tokens';
 import InlineNotice from '../trips/InlineNotice';
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import Chip from '../Chip';
 
 const PRESETS = [

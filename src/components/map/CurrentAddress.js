@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import useServiceStore from '../../hooks/useServiceStore';
 import AppText from '../AppText';
 import ConnectionBadge from '../ConnectionBadge';

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
+
 import usePlannedLine from '../../hooks/usePlannedLine';
 import { simplifyPath } from '../../utils/simplifyPath';
 import Badge from '../Badge';

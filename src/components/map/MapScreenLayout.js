@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import useIsWideLayout from '../../hooks/useIsWideLayout';
 import { sizes } from '../../styles/tokens';
 import RoundIconButton from '../RoundIconButton';

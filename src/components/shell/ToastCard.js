@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+
 import useAnnouncement from '../../hooks/useAnnouncement';
 import { tones } from '../../styles/tones';
 import AppText from '../AppText';

@@ -2,6 +2,7 @@ import { useToaster } from '@backpackapp-io/react-native-toast';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { sizes } from '../../styles/tokens';
 
 const MAX_VISIBLE_TOASTS = 3;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Image, Pressable, View } from 'react-native';
+
 import { useServices } from '../../context/ServicesContext';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { showErrorToast, showToast } from '../../utils/toasts';

@@ -1,10 +1,10 @@
 import useFormats from '../../hooks/useFormats';
-import { useFinishedTrip } from '../../hooks/useHistory';
+import useTripById from '../../hooks/useTripById';
 import { getStopName } from '../../utils/tripSelectors';
 import Badge from '../Badge';
 
 export default function RelatedTripBadge({ tripId }) {
-  const { trip } = useFinishedTrip(tripId);
+  const { trip } = useTripById(tripId);
   const { formatTime } = useFormats();
   const label = trip
     ? `Trip at ${formatTime(trip.startedAt ?? trip.scheduledAt)} to ${getStopName(trip.dropoff)}`

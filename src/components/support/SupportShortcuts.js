@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { useServices } from '../../context/ServicesContext';
 import useAppConfig from '../../hooks/useAppConfig';
 import { showToast } from '../../utils/toasts';
@@ -26,8 +27,8 @@ export default function SupportShortcuts() {
   }
 
   const shortcuts = [
-    { label: 'Call', icon: 'call', contact: config?.supportPhone, openApp: links.call },
-    { label: 'Email', icon: 'mail', contact: config?.supportEmail, openApp: links.email },
+    { label: 'Call', icon: 'call', contact: config?.supportPhone, openApp: links.openDialer },
+    { label: 'Email', icon: 'mail', contact: config?.supportEmail, openApp: links.openMailApp },
   ];
 
   async function openShortcut({ label, icon, contact, openApp }) {

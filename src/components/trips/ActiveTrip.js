@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
+
 import useIsWideLayout from '../../hooks/useIsWideLayout';
 import useKeepAwake from '../../hooks/useKeepAwake';
 import { getStopName } from '../../utils/tripSelectors';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+
 import useFormats from '../../hooks/useFormats';
 import { useTripProgress } from '../../hooks/useTripProgress';
 import { formatDuration } from '../../utils/formatDuration';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import useFormats from '../../hooks/useFormats';
 import useServiceStore from '../../hooks/useServiceStore';
 import { useCompleteTrip } from '../../hooks/useTripActions';

@@ -1,4 +1,5 @@
 import { SectionList } from 'react-native';
+
 import { sizes } from '../../styles/tokens';
 import SectionHeading from '../SectionHeading';
 import ListRefreshControl from './ListRefreshControl';

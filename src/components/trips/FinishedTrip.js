@@ -1,6 +1,7 @@
+import useDrivenPath from '../../hooks/useDrivenPath';
 import useFormats from '../../hooks/useFormats';
-import { useDrivenPath } from '../../hooks/useHistory';
 import { formatDuration } from '../../utils/formatDuration';
+import { getPassengerStat } from '../../utils/tripSelectors';
 import Banner from '../Banner';
 import Divider from '../Divider';
 import DrivenPathMap from '../map/DrivenPathMap';
@@ -35,7 +36,7 @@ export default function FinishedTrip({ trip }) {
   const stats = [
     { label: 'Distance', value: formatDistance(trip.distanceM) },
     { label: 'Duration', value: formatDuration(trip.durationS) },
-    { label: trip.passengerCount === 1 ? 'Passenger' : 'Passengers', value: trip.passengerCount },
+    getPassengerStat(trip),
   ];
 
   return (

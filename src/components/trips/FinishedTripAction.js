@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
+
 import useFormats from '../../hooks/useFormats';
 import useToday from '../../hooks/useToday';
 import { useActiveTripId, useUpcomingTrips } from '../../hooks/useTrips';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useFormats from '../../hooks/useFormats';
 import useToday from '../../hooks/useToday';

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+
 import AppText from '../AppText';
 import Icon from '../Icon';
 import LinkButton from '../LinkButton';
 
-/** A quiet line about the data around it. Its action wraps below it when the text is large. */
+/** A one-line status message. Its action wraps below it when the text is large. */
 export default function InlineNotice({ icon, message, actionLabel = 'Retry', onAction }) {
   return (
     <View className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-2.5 rounded-input bg-surfaceRaised px-4">

@@ -1,4 +1,5 @@
 import { RefreshControl } from 'react-native';
+
 import { colors } from '../../styles/tokens';
 
 /** On Android the scroll view passes itself in as `children`, so every prop is forwarded. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import EmptyState from '../EmptyState';
 import TripPlaceholderFrame from './TripPlaceholderFrame';
 

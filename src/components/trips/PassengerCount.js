@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { formatCount } from '../../utils/formatCount';
 import AppText from '../AppText';
 import Icon from '../Icon';

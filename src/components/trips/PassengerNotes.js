@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';

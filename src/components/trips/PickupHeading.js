@@ -1,12 +1,11 @@
 import { View } from 'react-native';
+
 import useFormats from '../../hooks/useFormats';
-import useNow from '../../hooks/useNow';
+import useNow, { COUNTDOWN_INTERVAL_MS } from '../../hooks/useNow';
 import { formatShortDay } from '../../utils/dayGroups';
 import { formatRelativeTime } from '../../utils/formatDuration';
 import AppText from '../AppText';
 import TripStatusBadge from './TripStatusBadge';
-
-const COUNTDOWN_INTERVAL_MS = 15_000;
 
 export default function PickupHeading({ trip }) {
   const { formatTime } = useFormats();

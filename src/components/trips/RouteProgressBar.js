@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import AccentGradient from '../AccentGradient';
 
 export default function RouteProgressBar({ fraction }) {

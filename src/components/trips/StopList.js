@@ -1,10 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
-import { typography } from '../../styles/tokens';
+
+import { MAX_FONT_SCALE, typography } from '../../styles/tokens';
 import { getStopName } from '../../utils/tripSelectors';
 import AppText from '../AppText';
 import RoundIconButton from '../RoundIconButton';
-
-const MAX_FONT_SCALE = 2;
 
 function StopRow({ stop, isPickup, maxLineCount, onNavigate }) {
   const { fontScale } = useWindowDimensions();

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import RoundIconButton from '../RoundIconButton';
 
 export default function SupportButton({ tripId }) {

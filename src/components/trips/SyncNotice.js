@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { isSyncDelayed } from '../../utils/tripSelectors';
 import AppText from '../AppText';
 import StalledSyncBanner from './StalledSyncBanner';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import useNow from '../../hooks/useNow';
 import useServiceStore from '../../hooks/useServiceStore';
 import { FIX_TIMEOUT_MS } from '../../utils/trackingChecks';

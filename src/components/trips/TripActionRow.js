@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { useNavigateToStop } from '../../hooks/useTripActions';
 import PillButton from '../PillButton';
 

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { memo } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+
 import useFormats from '../../hooks/useFormats';
-import useNow from '../../hooks/useNow';
+import useNow, { COUNTDOWN_INTERVAL_MS } from '../../hooks/useNow';
 import { useAcceptTrip } from '../../hooks/useTripActions';
 import { formatShortDay } from '../../utils/dayGroups';
 import { formatRelativeTime } from '../../utils/formatDuration';
@@ -15,7 +16,6 @@ import StopList from './StopList';
 import SyncNotice from './SyncNotice';
 import TripStatusBadge from './TripStatusBadge';
 
-const COUNTDOWN_INTERVAL_MS = 15_000;
 const PICKUP_TIME_WIDTH = 96;
 
 function PickupCountdown({ time }) {

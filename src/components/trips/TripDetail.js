@@ -1,8 +1,10 @@
 import { useEffect, useRef } from 'react';
+
 import useFormats from '../../hooks/useFormats';
 import { useNavigateToStop, useStartTrip } from '../../hooks/useTripActions';
 import { usePlannedRoute } from '../../hooks/useTripProgress';
 import { getRouteLengthM } from '../../utils/routeProgress';
+import { getPassengerStat } from '../../utils/tripSelectors';
 import Divider from '../Divider';
 import LocationIssueBanner from '../LocationIssueBanner';
 import LiveTripMap from '../map/LiveTripMap';
@@ -31,7 +33,7 @@ export default function TripDetail({ trip }) {
   }, [blockedCount]);
 
   const stats = [
-    { label: trip.passengerCount === 1 ? 'Passenger' : 'Passengers', value: trip.passengerCount },
+    getPassengerStat(trip),
     ...(routeLengthM > 0 ? [{ label: 'Planned route', value: formatDistance(routeLengthM) }] : []),
   ];
   const TripMap = trip.status === 'in_progress' && !isStarting ? LiveTripMap : PlannedRouteMap;

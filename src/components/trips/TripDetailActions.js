@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useAcceptTrip } from '../../hooks/useTripActions';
 import { useActiveTripId } from '../../hooks/useTrips';
 import CompleteTripActions from './CompleteTripActions';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
+
 import ScreenFrame from '../ScreenFrame';
 import ScreenHeader from '../ScreenHeader';
 

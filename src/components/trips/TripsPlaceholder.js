@@ -2,7 +2,7 @@ import EmptyState from '../EmptyState';
 import ErrorState from '../ErrorState';
 import Skeleton from '../Skeleton';
 
-/** What stands where there are no trips to show. `status` is the result of `useTripsStatus`. */
+/** The loading, error or empty state of the list. `status` is the result of `useTripsStatus`. */
 export default function TripsPlaceholder({ status }) {
   if (status.hasLoaded) {
     return (
