@@ -18,6 +18,13 @@ export const APPROVED_ALERT = {
   tripId: null,
 };
 
+export const SIGNED_OUT_DURING_TRIP_ALERT = {
+  kind: 'signedOut',
+  title: 'Trip tracking has stopped',
+  body: 'You were signed out. Open Amberline to see why.',
+  tripId: null,
+};
+
 const REMOVED_WHILE_SIGNED_OUT_ALERT = {
   kind: 'removed',
   title: 'Dispatch reassigned a trip you drove',

@@ -95,6 +95,38 @@ describe('after a 401', () => {
   });
 });
 
+test("a request that outlives its session is not continued with the next driver's token", async () => {
+  const app = await startApp({ trips: [{ status: 'accepted' }] });
+  const secondDriver = app.server.addDriver(buildDriver({ phone: '+14155550122' }));
+  // The response to Start asks for an Accept, and arrives after the change of driver.
+  app.server.saveTrip(app.trips[0].id, { status: 'assigned' });
+  app.server.intercept('startTrip', async (respond) => {
+    const response = respond();
+    await app.services.session.forgetPin();
+    await app.signIn(secondDriver);
+    return response;
+  });
+
+  await app.services.trips.start(app.trips[0].id);
+  await waitUntilIdle();
+  await waitUntilIdle();
+
+  expect(getSession(app).driver.id).toBe(secondDriver.id);
+  expect(app.server.getRequests('acceptTrip')).toEqual([]);
+});
+
+test('a session that ends in the background during a trip raises a notification', async () => {
+  const { app } = await startAppOnTrip();
+  await setForeground(app, false);
+
+  app.server.revokeSessions(app.driver.phone);
+  await waitUntilIdle();
+
+  expect(app.controls.store.getState().notifications).toMatchObject([
+    { title: 'Trip tracking has stopped' },
+  ]);
+});
+
 test('a response that arrives after a sign-out is not stored', async () => {
   const app = await startApp({ trips: [{}] });
   app.server.intercept('syncTrips', async (respond) => {

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { APPROVED_ALERT } from '../services/alertMessages';
+import { APPROVED_ALERT, SIGNED_OUT_DURING_TRIP_ALERT } from '../services/alertMessages';
 import { ignoreApiError } from '../services/apiError';
 import { createEventSocket } from '../services/eventSocket';
 import { updateStore } from '../utils/updateStore';
@@ -102,8 +102,13 @@ export function startCoordinator({
   }
 
   async function handleDriverClosed() {
+    const wasTracking = tracker.store.getState().tripId !== null;
     socket.stop();
     await Promise.all([syncTracker(false), syncBackgroundTask(), alerts.clearAll()]);
+    // In the foreground, Phone entry gives the reason.
+    if (wasTracking && !appStateStore.getState().isForeground) {
+      await alerts.showAlert(SIGNED_OUT_DURING_TRIP_ALERT);
+    }
   }
 
   function handleSocketChange(isConnected) {
