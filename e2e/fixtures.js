@@ -12,12 +12,13 @@ import { startServer } from './support/startServer';
 
 export { expect };
 
-async function providePage(context, viewport, provide) {
+// Pages of one context share a window, in which only the front tab renders at full rate.
+async function providePage(browser, viewport, provide) {
+  const context = await browser.newContext({ viewport });
   const page = await context.newPage();
-  await page.setViewportSize(viewport);
   const consoleProblems = collectConsoleProblems(page);
   await provide(page);
-  await page.close();
+  await context.close();
   expect(consoleProblems, 'console warnings and errors').toEqual([]);
 }
 
@@ -55,13 +56,13 @@ export const test = base.extend({
 
   dispatch: async ({ server }, provide) => provide(await createDispatchClient(server)),
 
-  phone: ({ context, server, previewUrl }, provide) =>
-    providePage(context, PHONE_VIEWPORT, (page) =>
+  phone: ({ browser, server, previewUrl }, provide) =>
+    providePage(browser, PHONE_VIEWPORT, (page) =>
       provide(new PhonePage(page, server, previewUrl)),
     ),
 
   /** A blank desktop page, without a session. */
-  desktop: ({ context }, provide) => providePage(context, DESKTOP_VIEWPORT, provide),
+  desktop: ({ browser }, provide) => providePage(browser, DESKTOP_VIEWPORT, provide),
 
   /** A blank desktop page with the test dispatcher's session. */
   backOffice: async ({ desktop, dispatch }, provide) => {

@@ -55,6 +55,7 @@ test('a dispatcher approves a new driver, creates a trip and watches it to compl
   const marker = page.getByRole('img', { name: priya.name });
 
   await test.step('the marker moves while the driver drives', async () => {
+    await phone.dismissToasts();
     await phone.startTrip(trip);
     await expect(tripRow).toContainText('In progress');
 

@@ -6,7 +6,6 @@ import {
   captureBusyState,
   captureDialog,
   captureState,
-  dismissToasts,
   openTrip,
   startOpenTrip,
 } from './phoneSteps';
@@ -68,7 +67,7 @@ test('Contact support, alerts and conflicts', async ({ phone, dispatch }) => {
 
   const trip = await dispatch.createTrip();
   await captureState(phone, 'alert-toast', 'New trip assigned');
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await openTrip(phone, trip);
   await phone.getButton('Contact support about this trip').click();
   await page.getByRole('textbox', { name: 'Subject' }).fill('Side door sticks');
@@ -90,10 +89,10 @@ test('Contact support, alerts and conflicts', async ({ phone, dispatch }) => {
     urlPattern: '**/tickets',
   });
   await captureState(phone, 'contact-support-photo-failed', 'the photo wasn’t');
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await phone.getButton('Send message').click();
   await captureState(phone, 'contact-support-sent', 'Message sent');
-  await dismissToasts(phone);
+  await phone.dismissToasts();
 
   await phone.callControl('setNetworkConnected', false);
   await phone.getButton('Accept').click();

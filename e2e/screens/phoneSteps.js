@@ -20,13 +20,6 @@ export async function startOpenTrip(phone) {
   await expect(phone.getButton('Complete trip')).toBeVisible();
 }
 
-export async function dismissToasts(phone) {
-  // A toast may expire at any moment, so the clicks must not wait for it.
-  await phone
-    .getButton('Dismiss')
-    .evaluateAll((buttons) => buttons.forEach((item) => item.click()));
-}
-
 /** Presses the button `label`, and captures it while its request to `urlPattern` is pending. */
 export async function captureBusyState(phone, name, { label, urlPattern }) {
   const button = phone.getButton(label);

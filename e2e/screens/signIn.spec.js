@@ -1,7 +1,7 @@
 import testLogins from '../../dev/testLogins.json';
 import { expect, test } from '../fixtures';
 import { failNextRequest } from '../support/requests';
-import { captureBusyState, captureDialog, captureState, dismissToasts } from './phoneSteps';
+import { captureBusyState, captureDialog, captureState } from './phoneSteps';
 
 const NEW_PHONE = '+14155550177';
 const WRONG_PIN = '1111';
@@ -16,7 +16,7 @@ test('sign-in, registration and PIN setup', async ({ phone, server }) => {
   await phoneField.fill('555 0177');
   await phone.getButton('Send code').click();
   await captureState(phone, 'phone-entry-invalid', 'Enter the full number');
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await phoneField.clear();
   await phoneField.fill(NEW_PHONE);
   await captureState(phone, 'phone-entry', 'Start with + and your country code.');

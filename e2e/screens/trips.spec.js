@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures';
 import { capturePhoneScreen } from '../support/captureScreen';
 import { holdRequests } from '../support/requests';
 import { getMorningTimeZone, getTimeFromNow } from '../support/time';
-import { captureState, dismissToasts, openTrip } from './phoneSteps';
+import { captureState, openTrip } from './phoneSteps';
 
 const MINUTE_MS = 60_000;
 const TRIP_SYNC_URL = /\/trips(\?|$)/;
@@ -79,7 +79,7 @@ test('the lists while loading, failed, empty, full and offline', async ({ phone,
   await dispatch.createTrip({ ...sampleTrips.short, scheduledAt: getTimeFromNow(198) });
   await phone.openTab('Trips');
   await expect(page.getByTestId('trip-list').getByTestId('trip-card')).toHaveCount(3);
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await capturePhoneScreen(page, 'trips');
 
   await phone.callControl('setNetworkConnected', false);
@@ -168,7 +168,7 @@ test('a trip that is blocked, loses its signal, is cancelled or is taken away', 
   await expect(page.getByRole('img', { name: 'Connected' })).toBeVisible();
   await dispatch.cancelTrip(trip.id, 'The flight was diverted to Oakland.');
   await expect(phone.getText('Reason from dispatch')).toBeVisible();
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await capturePhoneScreen(page, 'finished-trip-cancelled');
 
   await phone.getButton('Back').click();
@@ -194,7 +194,7 @@ test('a completion that the server keeps refusing', async ({ phone, dispatch }) 
   }).toPass({ intervals: [0] });
   await capturePhoneScreen(page, 'finished-trip-stalled');
 
-  await dismissToasts(phone);
+  await phone.dismissToasts();
   await phone.getButton('Done').click();
   await phone.openTab('Home');
   await capturePhoneScreen(page, 'dashboard-stalled');

@@ -31,6 +31,13 @@ export class PhonePage {
     await this.page.getByRole('tab', { name }).click();
   }
 
+  async dismissToasts() {
+    // A toast may expire at any moment, so the clicks must not wait for it.
+    await this.getButton('Dismiss').evaluateAll((buttons) =>
+      buttons.forEach((item) => item.click()),
+    );
+  }
+
   /** Calls a method of the simulated phone's controls, such as setNetworkConnected. */
   async callControl(name, value) {
     await this.page.evaluate((call) => window.simulatedPhone[call.name](call.value), {
