@@ -18,6 +18,8 @@ export const faults = {
     handleRequest();
     throw new AxiosError('timeout exceeded', 'ECONNABORTED');
   },
+  slowResponse: (durationMs) => (handleRequest, request) =>
+    durationMs > request.timeout ? faults.lostResponse(handleRequest) : handleRequest(),
   noResponse: () => new Promise(() => {}),
   captivePortal: () => ({ status: 200, data: '<html>Sign in to Wi-Fi</html>' }),
   proxyError: (status) => () => ({ status, data: '<html>Proxy error</html>' }),
@@ -156,12 +158,12 @@ export function createInMemoryServer() {
     }
   }
 
-  async function handleRequest({ method, url: path, params = {}, data, headers }) {
+  async function handleRequest({ method, url: path, params = {}, data, headers, timeout }) {
     const body = typeof data === 'string' ? JSON.parse(data) : data;
     const { operation, id } = matchRequest({ method, path, body });
     const { operationId } = operation;
     const token = headers.get('Authorization')?.replace('Bearer ', '');
-    const request = { operationId, id, params, body, token, time: server.getTime() };
+    const request = { operationId, id, params, body, token, timeout, time: server.getTime() };
     server.requests.push(request);
 
     function respond() {

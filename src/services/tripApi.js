@@ -2,9 +2,14 @@
 
 export function createTripApi(sendRequest) {
   return {
-    /** @type {(updatedSince: string | null) => Promise<TripSync>} */
-    getChangedTrips: (updatedSince) =>
-      sendRequest({ url: '/trips', params: { updatedSince }, responseField: 'nonTerminalTripIds' }),
+    /** @type {(updatedSince: string | null, timeoutMs?: number) => Promise<TripSync>} */
+    getChangedTrips: (updatedSince, timeoutMs) =>
+      sendRequest({
+        url: '/trips',
+        params: { updatedSince },
+        responseField: 'nonTerminalTripIds',
+        timeout: timeoutMs,
+      }),
 
     /** @returns {Promise<Trip>} */
     getTrip: (tripId) => sendRequest({ url: `/trips/${tripId}`, responseField: 'scheduledAt' }),

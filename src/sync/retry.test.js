@@ -124,6 +124,16 @@ test('a location callback retries while timers are stopped', async () => {
   expect(app.server.trips.get(app.trips[0].id).status).toBe('in_progress');
 });
 
+test('trips that take 20 s to download arrive with the second attempt', async () => {
+  const app = await startApp();
+  app.server.intercept('syncTrips', faults.slowResponse(20_000));
+  const trip = await app.assignTrip();
+
+  await advanceTime(2000);
+
+  expect(app.getTrip(trip.id)).toBeDefined();
+});
+
 test('a failed fetch is retried', async () => {
   const app = await startApp();
   app.server.intercept('syncTrips', serverError, 1);

@@ -2,6 +2,9 @@ import { ApiError, isRejection } from '../services/apiError';
 import { MAX_COMPLETION_ATTEMPTS } from './backoff';
 import { getUnsentPoints } from './pointQueue';
 
+// Many trips with their routes may never download within the default timeout on a slow network.
+const FETCH_RETRY_TIMEOUT_MS = 30_000;
+
 function toRfc3339(timestamp) {
   return new Date(timestamp).toISOString();
 }
@@ -16,6 +19,8 @@ function toApiPoint({ timestamp, ...fields }) {
  * `signal` aborts, a response is discarded and its action stays queued.
  */
 export function createSyncOperations({ api, queue, cache, signal, onTripChanges }) {
+  let hasLastFetchFailed = false;
+
   /** Resolves to `{ response }`, `{ rejection }` if the API refused, or `{ failure }` to retry. */
   async function getOutcome(request) {
     const outcome = await request.then(
@@ -31,7 +36,9 @@ export function createSyncOperations({ api, queue, cache, signal, onTripChanges 
 
   /** Resolves to the ApiError, or null on success. */
   async function fetchTrips() {
-    const outcome = await getOutcome(api.trips.getChangedTrips(cache.getUpdatedSince()));
+    const timeoutMs = hasLastFetchFailed ? FETCH_RETRY_TIMEOUT_MS : undefined;
+    const outcome = await getOutcome(api.trips.getChangedTrips(cache.getUpdatedSince(), timeoutMs));
+    hasLastFetchFailed = !outcome.response;
     if (!outcome.response) return outcome.rejection ?? outcome.failure;
     await onTripChanges(await cache.applySync(outcome.response));
     return null;
