@@ -103,7 +103,9 @@ CREATE TABLE trips (
 CREATE UNIQUE INDEX trips_one_in_progress_per_driver ON trips (driver_id) WHERE status = 'in_progress';
 CREATE INDEX trips_by_schedule ON trips (scheduled_at, id);
 CREATE INDEX trips_by_status ON trips (status, scheduled_at, id);
--- For a filter with several statuses, trips_by_schedule would read the whole history to reach these trips.
+-- The planner assumes that a status is spread evenly over time. Without these two it takes trips_by_schedule,
+-- and reads the whole history to reach a non-terminal trip, or every future booking to reach a completed one.
+CREATE INDEX trips_completed ON trips (scheduled_at, id) WHERE status = 'completed';
 CREATE INDEX trips_non_terminal ON trips (scheduled_at, id)
     WHERE status IN ('unassigned', 'assigned', 'accepted', 'in_progress');
 CREATE INDEX trips_by_driver ON trips (driver_id, scheduled_at, id, status);

@@ -58,7 +58,23 @@ type sortKey struct {
 
 // List returns a page of drivers, pending ones first and then by name, and the cursor of the next page.
 func (s *Service) List(ctx context.Context, filter Filter, pageCursor *string) ([]Driver, *string, error) {
-	query := s.db.WithContext(ctx).Where("status <> ?", StatusDeleted)
+	var drivers []Driver
+	err := database.RunWithCustomPlans(s.db.WithContext(ctx), func(tx *gorm.DB) (err error) {
+		drivers, err = findAfterCursor(tx, filter, pageCursor)
+		return err
+	})
+	if err != nil {
+		return nil, nil, fmt.Errorf("list drivers: %w", err)
+	}
+	page, nextCursor := cursor.CutPage(drivers, pageSize, func(last Driver) sortKey {
+		return sortKey{IsReviewed: last.Status != StatusPending, Name: last.Name, ID: last.ID}
+	})
+	return page, nextCursor, nil
+}
+
+// findAfterCursor returns a page, plus the one row that cursor.CutPage needs.
+func findAfterCursor(tx *gorm.DB, filter Filter, pageCursor *string) ([]Driver, error) {
+	query := tx.Where("status <> ?", StatusDeleted)
 	if filter.Status != "" {
 		query = query.Where("status = ?", filter.Status)
 	}
@@ -71,18 +87,13 @@ func (s *Service) List(ctx context.Context, filter Filter, pageCursor *string) (
 	if pageCursor != nil {
 		var after sortKey
 		if err := cursor.Decode(*pageCursor, &after); err != nil {
-			return nil, nil, err
+			return nil, err
 		}
 		query = query.Where("(status <> 'pending', lower(name), id) > (?, lower(?), ?)",
 			after.IsReviewed, after.Name, after.ID)
 	}
 
 	var drivers []Driver
-	if err := query.Order("status <> 'pending', lower(name), id").Limit(pageSize + 1).Find(&drivers).Error; err != nil {
-		return nil, nil, fmt.Errorf("list drivers: %w", err)
-	}
-	page, nextCursor := cursor.CutPage(drivers, pageSize, func(last Driver) sortKey {
-		return sortKey{IsReviewed: last.Status != StatusPending, Name: last.Name, ID: last.ID}
-	})
-	return page, nextCursor, nil
+	err := query.Order("status <> 'pending', lower(name), id").Limit(pageSize + 1).Find(&drivers).Error
+	return drivers, err
 }
