@@ -34,6 +34,13 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'no-restricted-syntax': [

@@ -95,7 +95,14 @@ export function createServices({ adapters, apiUrl }) {
   return {
     ready: lifecycle.ready,
     startup: { store: lifecycle.store, retry: lifecycle.reconcile },
-    session: createAccountActions({ session, lifecycle, tripStore, storage, settings }),
+    session: createAccountActions({
+      session,
+      lifecycle,
+      tripStore,
+      storage,
+      settings,
+      imagePicker: adapters.imagePicker,
+    }),
     trips: createTripActions({
       store: tripStore,
       getDriverSync: lifecycle.getDriverSync,

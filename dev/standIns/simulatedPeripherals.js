@@ -33,7 +33,7 @@ export function createSimulatedPeripherals({ store, simulatedProcess }) {
       activate: () => store.setState({ isScreenKeptAwake: true }),
       deactivate: () => store.setState({ isScreenKeptAwake: false }),
     }),
-    imagePicker: toNativeModule({ pickPhoto }),
+    imagePicker: toNativeModule({ pickPhoto, erasePhotos() {} }),
     haptics: { success() {}, error() {}, selection() {} },
     splashScreen: { hide() {} },
     crashReporter: { recordError },

@@ -130,3 +130,10 @@ test('missing support contacts and the recovery screen', async ({ page, server, 
   await phone.openTab('History');
   await captureState(phone, 'recovery', 'Reload to carry on.');
 });
+
+test('saved data that cannot be opened at launch', async ({ phone }) => {
+  await phone.signIn();
+  await phone.callControl('setKeychainLocked', true);
+  await phone.launch();
+  await captureState(phone, 'storage-error', 'Couldn’t open your saved data');
+});

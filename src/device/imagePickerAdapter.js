@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
@@ -7,6 +7,8 @@ import { PreconditionError } from '../utils/preconditionError';
 const MAX_SIDE_PX = 2048;
 const JPEG_QUALITY = 0.8;
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
+// Where the two libraries write their copies of a photo, on both platforms.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 async function launchCamera() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -34,5 +36,12 @@ export const imagePickerAdapter = {
     if (result.canceled) return null;
     const { uri } = await convertToJpeg(result.assets[0]);
     return { uri, mimeType: 'image/jpeg', readBytes: () => new File(uri).arrayBuffer() };
+  },
+
+  async erasePhotos() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -3,8 +3,16 @@ import * as ImagePicker from 'expo-image-picker';
 import { imagePickerAdapter } from './imagePickerAdapter';
 
 const mockResize = jest.fn();
+const mockDeleteDirectory = jest.fn();
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(),
+  Paths: { cache: 'cache' },
+  Directory: jest.fn((parent, name) => ({
+    exists: name === 'ImagePicker',
+    delete: () => mockDeleteDirectory(`${parent}/${name}`),
+  })),
+}));
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: async () => ({ granted: false }),
@@ -45,4 +53,10 @@ test('a refused camera rejects with its own code', async () => {
   await expect(imagePickerAdapter.pickPhoto('camera')).rejects.toMatchObject({
     code: 'permission_denied',
   });
+});
+
+test('erasing photos deletes the cache directories that exist', async () => {
+  await imagePickerAdapter.erasePhotos();
+
+  expect(mockDeleteDirectory.mock.calls).toEqual([['cache/ImagePicker']]);
 });

@@ -2,7 +2,14 @@ import { eraseActionQueue } from '../sync/actionQueue';
 import { PreconditionError } from '../utils/preconditionError';
 
 /** Creates the session operations that screens call, with the rules that involve trips. */
-export function createAccountActions({ session, lifecycle, tripStore, storage, settings }) {
+export function createAccountActions({
+  session,
+  lifecycle,
+  tripStore,
+  storage,
+  settings,
+  imagePicker,
+}) {
   /** Makes `operation` resolve only after the driver's trips are opened or cleared. */
   function withReconciliation(operation) {
     return async (...parameters) => {
@@ -33,6 +40,7 @@ export function createAccountActions({ session, lifecycle, tripStore, storage, s
     await session.deleteAccount();
     await eraseActionQueue(storage, driver.id);
     await settings.reset();
+    await imagePicker.erasePhotos();
   }
 
   return {

@@ -193,3 +193,12 @@ test('Delete account leaves nothing of the driver on the phone', async () => {
     'reserve',
   ]);
 });
+
+test('Delete account erases the copies of support photos', async () => {
+  const app = await startApp();
+  const erasePhotos = jest.spyOn(app.adapters.imagePicker, 'erasePhotos');
+
+  await app.services.session.deleteAccount();
+
+  expect(erasePhotos).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,5 @@
 import apiConstraints from '../../../src/services/apiConstraints.json';
+import { formatCoordinates } from '../../../src/utils/formatCoordinates';
 
 const DECIMAL_POINT_PAIR = /^([+-]?\d+\.\d+)°? ?([NS])?[,; ] ?([+-]?\d+\.\d+)°? ?([EW])?$/i;
 const DECIMAL_COMMA_PAIR = /^([+-]?\d+,\d+)°? ?([NS])?[,;]? ([+-]?\d+,\d+)°? ?([EW])?$/i;
@@ -19,10 +20,6 @@ export function parseCoordinates(text) {
   const lng = parseDegrees(match[3], match[4]);
   const limits = apiConstraints.Stop;
   return isWithin(lat, limits.lat) && isWithin(lng, limits.lng) ? { lat, lng } : null;
-}
-
-export function formatCoordinates({ lat, lng }) {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** A stop that has only a position. Its coordinates stand in for the address. */

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import useServiceStore from '../../hooks/useServiceStore';
+import { formatCoordinates } from '../../utils/formatCoordinates';
 import AppText from '../AppText';
 import ConnectionBadge from '../ConnectionBadge';
 import Icon from '../Icon';
 
 function getLocationText({ address, position }) {
   if (address) return address;
-  if (position) return `${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`;
+  if (position) return formatCoordinates(position);
   return 'Waiting for GPS…';
 }
 

@@ -2,8 +2,9 @@ import { useController, useForm } from 'react-hook-form';
 import { toast } from 'react-hot-toast/headless';
 
 import apiConstraints from '../../../../src/services/apiConstraints.json';
+import { formatCoordinates } from '../../../../src/utils/formatCoordinates';
 import { useSavedStops, useSaveStop } from '../../hooks/useStops';
-import { createPinnedStop, formatCoordinates } from '../../utils/coordinates';
+import { createPinnedStop } from '../../utils/coordinates';
 import { getTextRules } from '../../utils/formRules';
 import Field from '../common/Field';
 import FormDialog from '../common/FormDialog';

@@ -3,7 +3,7 @@ import { pinOutline } from 'ionicons/icons';
 import { useController } from 'react-hook-form';
 
 import apiConstraints from '../../../../src/services/apiConstraints.json';
-import { formatCoordinates } from '../../utils/coordinates';
+import { formatCoordinates } from '../../../../src/utils/formatCoordinates';
 import { getTextError } from '../../utils/formRules';
 import Field from '../common/Field';
 import IconButton from '../common/IconButton';

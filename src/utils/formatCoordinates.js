@@ -1,0 +1,3 @@
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
