@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 const BUNDLE_DIRECTORY = 'dist';
@@ -33,6 +34,7 @@ function assertNoTestLogin(filePath) {
 function checkPhoneBundles() {
   // Hermes bytecode is left to the native build: its compiler is not available on every CPU.
   const options = ['-p', 'android', '-p', 'ios', '--source-maps', '--no-bytecode'];
+  options.push('--max-workers', String(availableParallelism()));
   runCommand('npx', ['expo', 'export', ...options, '--output-dir', BUNDLE_DIRECTORY], {
     EXPO_OFFLINE: '1',
     EXPO_PUBLIC_API_URL: 'https://amberline.example.com',

@@ -17,9 +17,6 @@ jest.mock(
 
 const TRANSITION_DURATION_MS = 1000;
 
-// The first test of a file also loads React Native's lazily required modules.
-jest.setTimeout(60_000);
-
 let consoleProblems;
 
 beforeEach(() => {

@@ -54,6 +54,8 @@ test('sign-in, registration and PIN setup', async ({ phone, server }) => {
   await captureState(phone, 'pin-setup-confirm', 'Confirm your PIN');
   await phone.enterPin('11');
   await captureState(phone, 'pin-setup-mismatch', 'The PINs didn’t match');
+  await phone.createPin();
+  await captureState(phone, 'dashboard-pending', 'Awaiting approval');
 });
 
 test('the PIN lock and sign-out messages', async ({ phone, dispatch, server }) => {

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { backOfficeDirectory, previewDirectory, repositoryRoot, serverBinaryPath } from './paths';
 
@@ -10,10 +11,9 @@ const buildCommands = {
     'export',
     '--dev',
     '--no-minify',
-    '-p',
-    'web',
-    '--output-dir',
-    previewDirectory,
+    '--platform=web',
+    `--max-workers=${availableParallelism()}`,
+    `--output-dir=${previewDirectory}`,
     'dev',
   ],
   backoffice: [
